@@ -1,0 +1,102 @@
+package csvfile
+
+import (
+	"errors"
+	"fmt"
+	"io/fs"
+	"os"
+	"path/filepath"
+
+	"siram/internal/catalogue"
+	"siram/internal/errorlist"
+)
+
+// ReadCatalogue reads a complete catalogue directory. Its error has one line for each
+// invalid cell, naming the file, line, column and value.
+func ReadCatalogue(directory string) (*catalogue.Catalogue, error) {
+	return readDirectory(directory, true)
+}
+
+// ReadReference is like ReadCatalogue, but also accepts a directory without programme files.
+func ReadReference(directory string) (*catalogue.Catalogue, error) {
+	return readDirectory(directory, hasFile(directory, programmeSchema) || hasFile(directory, historySchema))
+}
+
+// directoryReader holds what the files of one directory share while they are read.
+type directoryReader struct {
+	directory   string
+	errors      errorlist.List
+	primaryKeys map[string]keyIndex[string] // By file name.
+	// isIncomplete marks the files with unreadable rows. References to them are not checked,
+	// because the resulting errors would hide the cause.
+	isIncomplete map[string]bool
+}
+
+func readDirectory(directory string, includeProgrammes bool) (*catalogue.Catalogue, error) {
+	if _, err := os.ReadDir(directory); err != nil {
+		return nil, fmt.Errorf("read catalogue directory: %w", err)
+	}
+	d := &directoryReader{
+		directory:    directory,
+		primaryKeys:  map[string]keyIndex[string]{},
+		isIncomplete: map[string]bool{},
+	}
+	// A file is read after the files that it refers to.
+	result := &catalogue.Catalogue{
+		ExamConfig:     d.readExamConfig(),
+		Subjects:       d.readSubjects(),
+		Coefficients:   d.readCoefficients(),
+		Distributions:  d.readDistributions(),
+		Universities:   d.readUniversities(),
+		Departments:    d.readDepartments(),
+		ConditionRules: d.readConditionRules(),
+	}
+	if hasFile(directory, conditionSchema) {
+		result.Conditions = d.readConditions()
+	}
+	if includeProgrammes {
+		result.Programmes = d.readProgrammes()
+		d.attachHistory(result.Programmes, result.ExamConfig.DataYear)
+	}
+	if err := d.errors.Err(); err != nil {
+		return nil, err
+	}
+	return result, nil
+}
+
+func hasFile(directory string, fileSchema schema) bool {
+	_, err := os.Stat(filepath.Join(directory, fileSchema.fileName))
+	return !errors.Is(err, fs.ErrNotExist)
+}
+
+// forEachRow calls visit with each data row of a file.
+func (d *directoryReader) forEachRow(fileSchema schema, visit func(*row)) {
+	fileName := fileSchema.fileName
+	d.primaryKeys[fileName] = keyIndex[string]{}
+	opened, err := openTable(filepath.Join(d.directory, fileName), fileSchema)
+	if err == nil {
+		err = opened.forEachRecord(func(lineNumber int, cells []string) {
+			if len(cells) != len(opened.header) {
+				d.isIncomplete[fileName] = true
+				d.errors.Addf("%s line %d: the row has %d cells and the header has %d; quote a value that contains %q",
+					fileName, lineNumber, len(cells), len(opened.header), opened.records.Comma)
+				return
+			}
+			visit(&row{
+				fileName: fileName, lineNumber: lineNumber, cells: cells,
+				columnIndexes: opened.columnIndexes, errors: &d.errors,
+			})
+		})
+	}
+	if err != nil {
+		d.isIncomplete[fileName] = true
+		d.errors.Addf("%s: %w", fileName, err)
+	}
+}
+
+// parseRows returns the result of parse for each data row of a file.
+func parseRows[T any](d *directoryReader, fileSchema schema, parse func(*row) T) []T {
+	var values []T
+	d.forEachRow(fileSchema, func(r *row) { values = append(values, parse(r)) })
+	return values
+}

@@ -1,0 +1,132 @@
+package csvfile
+
+import (
+	"bytes"
+	"encoding/csv"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"slices"
+	"strings"
+	"unicode/utf8"
+)
+
+const (
+	maxFileBytes     = 64 << 20
+	maxLineCount     = 2_000_000
+	maxTitleRowCount = 10
+)
+
+var delimiters = []rune{',', ';', '\t'}
+
+// headerReplacer undoes Turkish casing of the letter i and removes word separators.
+var headerReplacer = strings.NewReplacer("ı", "i", "_", "", "-", "", " ", "", "\u00A0", "")
+
+// table is a CSV file whose records are positioned after the header row.
+type table struct {
+	records       *csv.Reader
+	header        []string // Normalized.
+	columnIndexes map[string]int
+}
+
+func openTable(path string, fileSchema schema) (*table, error) {
+	content, err := readText(path)
+	if err != nil {
+		return nil, err
+	}
+	opened, err := findHeader(content, fileSchema.requiredColumns)
+	if err != nil {
+		return nil, err
+	}
+	for _, column := range slices.Concat(fileSchema.requiredColumns, fileSchema.optionalColumns) {
+		index := slices.Index(opened.header, normalizeHeader(column))
+		if index < 0 {
+			continue
+		}
+		if slices.Contains(opened.header[index+1:], opened.header[index]) {
+			return nil, fmt.Errorf("the header has more than one %s column", column)
+		}
+		opened.columnIndexes[column] = index
+	}
+	return opened, nil
+}
+
+func readText(path string) ([]byte, error) {
+	info, err := os.Stat(path)
+	if err != nil {
+		return nil, err
+	}
+	if !info.Mode().IsRegular() {
+		return nil, errors.New("not a regular file")
+	}
+	if info.Size() > maxFileBytes {
+		return nil, fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
+	}
+	content, err := os.ReadFile(path)
+	if err != nil {
+		return nil, err
+	}
+	lineNumber := 0
+	for line := range bytes.Lines(content) {
+		lineNumber++
+		if lineNumber > maxLineCount {
+			return nil, fmt.Errorf("the row count exceeds the limit of %d", maxLineCount)
+		}
+		if !utf8.Valid(line) || bytes.IndexByte(line, 0) >= 0 {
+			return nil, fmt.Errorf(`line %d is not UTF-8 text; save the file as "CSV UTF-8"`, lineNumber)
+		}
+	}
+	return bytes.TrimPrefix(content, []byte(byteOrderMark)), nil
+}
+
+// findHeader finds the first row that names every column. The delimiter is the one that splits that row.
+func findHeader(content []byte, columns []string) (*table, error) {
+	fewestMissing := columns
+	for _, delimiter := range delimiters {
+		records := csv.NewReader(bytes.NewReader(content))
+		records.Comma = delimiter
+		records.FieldsPerRecord = -1
+		records.TrimLeadingSpace = delimiter != '\t'
+		for range maxTitleRowCount + 1 {
+			header, err := records.Read()
+			if err != nil {
+				continue // A title row need not be valid CSV.
+			}
+			for index, cell := range header {
+				header[index] = normalizeHeader(cell)
+			}
+			missing := slices.DeleteFunc(slices.Clone(columns), func(column string) bool {
+				return slices.Contains(header, normalizeHeader(column))
+			})
+			if len(missing) == 0 {
+				return &table{records: records, header: header, columnIndexes: map[string]int{}}, nil
+			}
+			if len(missing) < len(fewestMissing) {
+				fewestMissing = missing
+			}
+		}
+	}
+	return nil, fmt.Errorf("the header row is missing these columns: %s", strings.Join(fewestMissing, ", "))
+}
+
+func normalizeHeader(name string) string {
+	return headerReplacer.Replace(strings.ToLower(strings.TrimSpace(name)))
+}
+
+// forEachRecord calls visit with each record that is not blank.
+func (t *table) forEachRecord(visit func(lineNumber int, cells []string)) error {
+	for {
+		cells, err := t.records.Read()
+		if errors.Is(err, io.EOF) {
+			return nil
+		}
+		if err != nil {
+			return err
+		}
+		if slices.ContainsFunc(cells, func(cell string) bool { return strings.TrimSpace(cell) != "" }) {
+			lineNumber, _ := t.records.FieldPos(0)
+			visit(lineNumber, cells)
+		}
+	}
+}
