@@ -1,0 +1,30 @@
+const UNTRANSPILED_PACKAGES = [
+  "(jest-)?react-native",
+  "@react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "@gorhom",
+  "ky/",
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/**/*.test.{ts,tsx}"],
+    testPathIgnorePatterns: ["/node_modules/", "/tests/real-data/"],
+    setupFiles: ["react-native-gesture-handler/jestSetup"],
+    setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/src/$1",
+      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
+  };
+}
+
+module.exports = {
+  projects: [createProject("ios"), createProject("android")],
+  testTimeout: 120_000,
+};

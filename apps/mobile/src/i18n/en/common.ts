@@ -1,0 +1,35 @@
+export const common = {
+  back: "Back",
+  cancel: "Cancel",
+  clearSearch: "Clear search",
+  close: "Close",
+  delete: "Delete",
+  loading: "Loading",
+  next: "Next",
+  retry: "Try again",
+  save: "Save",
+  undo: "Undo",
+  stepProgress: "Step {{stepNumber}} of {{stepCount}}",
+  tabs: {
+    Home: "Home",
+    History: "Scores",
+    Explore: "Explore",
+    Lists: "Lists",
+    Settings: "Settings",
+  },
+  discard: {
+    title: "Leave without saving?",
+    message: "What you entered here will be lost.",
+    confirm: "Leave",
+  },
+  storage: {
+    writeFailed: "Your change could not be saved. Free up some space on your device.",
+    readFailedTitle: "Your data could not be opened",
+    readFailedMessage: "Nothing was deleted. Try again, or restart your device.",
+  },
+  crash: {
+    title: "Something went wrong",
+    message: "Your calculations and lists are safe.",
+    action: "Back to Home",
+  },
+};

@@ -1,0 +1,3 @@
+import type { admission as english } from "../en/admission";
+
+export const admission: typeof english = {};

@@ -1,0 +1,3 @@
+import type { candidate as english } from "../en/candidate";
+
+export const candidate: typeof english = {};

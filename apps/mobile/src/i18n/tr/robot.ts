@@ -1,0 +1,3 @@
+import type { robot as english } from "../en/robot";
+
+export const robot: typeof english = {};

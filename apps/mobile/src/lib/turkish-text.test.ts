@@ -1,0 +1,17 @@
+import { compareTurkish, normalizeSearchText } from "./turkish-text";
+
+test.each([
+  ["İSTANBUL", "istanbul"],
+  ["ıstanbul", "istanbul"],
+  ["I\u0307stanbul", "istanbul"],
+  ["Zekâ", "zeka"],
+  ["  Elektrik-Elektronik (%50) ", "elektrik elektronik 50"],
+])("normalizeSearchText folds %p to %p", (text, expected) => {
+  expect(normalizeSearchText(text)).toBe(expected);
+});
+
+test("compareTurkish sorts by the Turkish alphabet", () => {
+  const cities = ["Denizli", "Çorum", "İzmir", "Iğdır"];
+
+  expect(cities.sort(compareTurkish)).toEqual(["Çorum", "Denizli", "Iğdır", "İzmir"]);
+});

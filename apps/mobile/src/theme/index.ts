@@ -1,0 +1,4 @@
+export * from "./color-scheme";
+export type { AccentName, Colors } from "./colors";
+export * from "./tokens";
+export * from "./window-class";
