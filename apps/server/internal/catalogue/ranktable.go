@@ -15,12 +15,7 @@ var topPoint = RankPoint{Score: 560, Rank: 1}
 // buildRankTable refines a distribution, which has a point only every 20 score points, with programmes' cut-offs.
 // The result is strictly descending by score and strictly ascending by rank.
 func buildRankTable(distribution RankTable, cutoffs []RankPoint) RankTable {
-	points := []RankPoint{topPoint}
-	for _, point := range distribution.Points {
-		if point.Rank > 0 { // ÖSYM lists a count of 0 for a score that no candidate reached.
-			points = append(points, point)
-		}
-	}
+	points := append([]RankPoint{topPoint}, distribution.Points...)
 	for _, cutoff := range cutoffs {
 		if !slices.ContainsFunc(distribution.Points, cutoff.contradicts) {
 			points = append(points, cutoff)
