@@ -1,1 +1,60 @@
-export const catalogue = {};
+export const catalogue = {
+  scoreType: { SAY: "SAY", EA: "EA", SOZ: "SÖZ", DIL: "DİL", TYT: "TYT" },
+  scoreTypeName: {
+    SAY: "Science-math",
+    EA: "Equal-weight",
+    SOZ: "Verbal",
+    DIL: "Foreign language",
+    TYT: "Basic proficiency",
+  },
+  universityKind: {
+    state: "State",
+    foundation: "Foundation",
+    trnc: "Northern Cyprus",
+    abroad: "Abroad",
+  },
+  tuition: {
+    free: "Free",
+    scholarship: "Full scholarship",
+    p75: "75% discount",
+    p50: "50% discount",
+    p25: "25% discount",
+    full: "Full fee",
+    unknown: "Fee: see the guide",
+  },
+  educationType: {
+    formal: "On campus",
+    evening: "Evening",
+    open: "Open education",
+    distance: "Distance",
+  },
+  restriction: {
+    turkish_nationals: "Turkish nationals",
+    trnc_nationals: "Northern Cyprus nationals",
+    women_only: "Women only",
+    men_only: "Men only",
+    defence_ministry: "Defence Ministry",
+    interior_ministry: "Interior Ministry",
+    german_language_schools: "German-language schools",
+    mtok: "Vocational schools (M.T.O.K.)",
+  },
+  sync: {
+    upToDate: "Your score data is up to date.",
+    downloaded: "Score data downloaded.",
+    updated: "Score data updated.",
+    downloadFailed: "Score data could not be downloaded. Check your connection and try again.",
+    updateFailed: "Could not update. Your saved score data is kept.",
+    storageFailed: "Score data could not be saved. Free up some space on your device.",
+  },
+  gate: {
+    title: "Connect once to download score data",
+    message: "After that, everything works offline.",
+    downloading: "Downloading score data…",
+  },
+  notice: {
+    offline: "You are offline. Everything works with your saved data.",
+    offlineWithoutData: "You are offline. You can still edit your lists.",
+    outdated: "Your score data is outdated. A newer version could not be downloaded.",
+    sample: "Sample data: programmes and their figures are invented.",
+  },
+};
