@@ -91,3 +91,17 @@ export const darkColors: Colors = {
     red: { text: "#FF8F85", tint: "#4A1F1C", fill: "#EA4335" },
   },
 };
+
+export type ForegroundColor = "text" | "secondaryText" | "onPrimary" | "onBanner" | AccentName;
+
+export function getForegroundColor(colors: Colors, name: ForegroundColor): string {
+  switch (name) {
+    case "text":
+    case "secondaryText":
+    case "onPrimary":
+    case "onBanner":
+      return colors[name];
+    default:
+      return colors.accents[name].text;
+  }
+}

@@ -15,6 +15,9 @@ export const MIN_TOUCH_SIZE = 44;
 
 export const MAX_FONT_SCALE = 2;
 
+/** For text that cannot wrap, such as table columns, chart labels and tab labels. */
+export const MAX_FIGURE_FONT_SCALE = 1.15;
+
 // Android ignores fontWeight on a loaded font, so each weight is a family of its own.
 export const fontFamily = {
   semiBold: "Nunito_600SemiBold",

@@ -1,0 +1,35 @@
+import { Component, type ReactNode } from "react";
+
+import { i18n } from "@/i18n";
+
+import { EmptyState } from "./EmptyState";
+import { Screen, ScrollBody } from "./Screen";
+
+/** Replaces a crashed tree with a way back, which mounts `children` anew. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
+  override state = { hasError: false };
+
+  static getDerivedStateFromError() {
+    return { hasError: true };
+  }
+
+  override render() {
+    if (!this.state.hasError) return this.props.children;
+    return (
+      <Screen>
+        <ScrollBody>
+          <EmptyState
+            mood="worried"
+            title={i18n.t("common.crash.title")}
+            message={i18n.t("common.crash.message")}
+            action={{
+              label: i18n.t("common.crash.action"),
+              icon: "home",
+              onPress: () => this.setState({ hasError: false }),
+            }}
+          />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+}

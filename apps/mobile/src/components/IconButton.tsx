@@ -1,0 +1,30 @@
+import { StyleSheet } from "react-native";
+
+import { type ForegroundColor, MIN_TOUCH_SIZE } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface IconButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  color?: ForegroundColor;
+}
+
+export function IconButton({ icon, label, onPress, color = "text" }: IconButtonProps) {
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={styles.button}>
+      <Icon name={icon} size={24} color={color} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: "center",
+    justifyContent: "center",
+  },
+});

@@ -1,0 +1,108 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from "@gorhom/bottom-sheet";
+import { type ReactNode, useLayoutEffect, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, useWindowDimensions } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useHardwareBack } from "@/lib/use-hardware-back";
+import { createStylesHook, radius, spacing } from "@/theme";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+import { Column, Row } from "./Stack";
+
+const MAX_WIDTH = 560;
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return (
+    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+  );
+}
+
+/** Rendered in the portal, where no footer or tab bar has consumed the bottom inset. */
+function SheetContent({ children }: { children: ReactNode }) {
+  const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
+  return (
+    <Column gap="md" aria-modal style={{ paddingHorizontal: spacing.lg, paddingBottom }}>
+      {children}
+    </Column>
+  );
+}
+
+interface SheetProps {
+  title: string;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Open while it is mounted. Forms that take typing use Dialog or PageModal instead. */
+export function Sheet({ title, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const modalRef = useRef<BottomSheetModal>(null);
+
+  useLayoutEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => modal?.dismiss();
+  }, []);
+
+  useHardwareBack(onClose);
+
+  function handleDismiss() {
+    // The closing animation also ends after an unmount, when another sheet may already be open.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      stackBehavior="push"
+      onDismiss={handleDismiss}
+      topInset={insets.top + spacing.xxl}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+    >
+      <BottomSheetScrollView>
+        <SheetContent>
+          <Row style={styles.header}>
+            <Column fill>
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+            </Column>
+            <IconButton
+              icon="close"
+              color="secondaryText"
+              label={t("common.close")}
+              onPress={onClose}
+            />
+          </Row>
+          {children}
+        </SheetContent>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  background: {
+    backgroundColor: colors.surface,
+    borderRadius: 0,
+    borderTopLeftRadius: radius.banner,
+    borderTopRightRadius: radius.banner,
+  },
+  handle: { width: 40, backgroundColor: colors.edge },
+  header: { marginRight: -spacing.sm },
+}));
