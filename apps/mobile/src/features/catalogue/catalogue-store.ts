@@ -2,75 +2,38 @@ import NetInfo from "@react-native-community/netinfo";
 import { create } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { i18n } from "@/i18n";
-import { showToast } from "@/lib/toast";
-
-import { type Catalogue, indexCatalogue, type ReferenceData } from "./catalogue";
+import type { Catalogue, ReferenceData } from "./catalogue";
 import type { CatalogueApi } from "./catalogue-api";
-import { isNewerVersion } from "./catalogue-version";
+import { INITIAL_STATE, type SyncStatus } from "./catalogue-state";
+import { SyncController } from "./sync-controller";
 
-interface SyncStatus {
-  isSyncing: boolean;
-  isOffline: boolean;
-  /** A newer version is known and could not be downloaded. */
-  isOutdated: boolean;
-  /** ISO time of the last successful check. */
-  lastSyncAt: string | null;
-}
+const useStore = create(() => INITIAL_STATE);
 
-interface CatalogueState extends SyncStatus {
-  referenceData: ReferenceData | null;
-  catalogue: Catalogue | null;
-}
+let activeController: SyncController | undefined;
 
-const useStore = create<CatalogueState>(() => ({
-  referenceData: null,
-  catalogue: null,
-  isSyncing: true,
-  isOffline: false,
-  isOutdated: false,
-  lastSyncAt: null,
-}));
-
-let activeRun: { api: CatalogueApi } | undefined;
-
-async function syncCatalogue(isManual: boolean): Promise<void> {
-  const run = activeRun;
-  if (!run) return;
-  useStore.setState({ isSyncing: true });
-  try {
-    const { catalogueVersion } = await run.api.getVersion();
-    let { catalogue } = useStore.getState();
-    if (!catalogue || isNewerVersion(catalogueVersion, catalogue.examConfig.catalogueVersion)) {
-      catalogue = indexCatalogue(await run.api.getCatalogue(catalogueVersion));
-    }
-    if (run !== activeRun) return;
-    const lastSyncAt = new Date().toISOString();
-    useStore.setState({ catalogue, referenceData: catalogue, lastSyncAt, isSyncing: false });
-    if (isManual) showToast({ tone: "success", message: i18n.t("catalogue.sync.upToDate") });
-  } catch {
-    if (run !== activeRun) return;
-    useStore.setState({ isSyncing: false });
-    showToast({ tone: "error", message: i18n.t("catalogue.sync.updateFailed") });
-  }
-}
-
+/** Resets the state, loads the cache, syncs and watches connectivity. Returns a stop function. */
 export function startCatalogue(api: CatalogueApi): () => void {
-  activeRun = { api };
-  useStore.setState(useStore.getInitialState());
+  const controller = new SyncController(api, useStore);
+  activeController = controller;
+  useStore.setState(INITIAL_STATE);
+  controller.start();
+
+  // By default NetInfo polls a Google address on iOS. `isConnected` needs no request.
   NetInfo.configure({ reachabilityShouldRun: () => false });
-  const unsubscribe = NetInfo.addEventListener(({ isConnected }) =>
-    useStore.setState({ isOffline: isConnected === false }),
+  const unsubscribe = NetInfo.addEventListener(
+    ({ isConnected }) => void controller.handleConnectivityChange(isConnected === false),
   );
-  void syncCatalogue(false);
+
   return () => {
-    activeRun = undefined;
+    controller.stop();
     unsubscribe();
   };
 }
 
+/** The manual check, which always ends in a toast. It joins a sync that is in progress. */
 export function checkForUpdate(): Promise<void> {
-  return syncCatalogue(true);
+  if (!activeController) throw new Error("checkForUpdate was called before startCatalogue");
+  return activeController.checkForUpdate();
 }
 
 export function useReferenceData(): ReferenceData | null {

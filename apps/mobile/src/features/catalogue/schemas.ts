@@ -27,7 +27,7 @@ export const versionInfoSchema: v.GenericSchema<unknown, VersionInfo> = v.object
   dataYear: countSchema,
 });
 
-export const programmeSchema: v.GenericSchema<unknown, Programme> = v.object({
+const programmeSchema: v.GenericSchema<unknown, Programme> = v.object({
   code: identifierSchema,
   universityCode: v.string(),
   name: v.string(),
@@ -59,7 +59,9 @@ export const programmeSchema: v.GenericSchema<unknown, Programme> = v.object({
   ),
 });
 
-/** Leaves each programme to `programmeSchema`, so that they can be checked in batches. */
+export const programmesSchema = v.array(programmeSchema);
+
+/** Leaves the programmes to `programmesSchema`, so that they can be checked in batches. */
 export const documentSchema = v.object({
   universities: v.array(
     v.object({
@@ -101,7 +103,7 @@ export const documentSchema = v.object({
     v.object({
       year: countSchema,
       scoreType: scoreTypeSchema,
-      points: v.array(v.object({ score: decimalSchema, rank: rankSchema })),
+      points: v.pipe(v.array(v.object({ score: decimalSchema, rank: rankSchema })), v.nonEmpty()),
     }),
   ),
   examConfig: v.object({
