@@ -49,12 +49,12 @@ export const catalogue = {
   gate: {
     title: "Connect once to download score data",
     message: "After that, everything works offline.",
-    downloading: "Downloading score data…",
   },
   notice: {
     offline: "You are offline. Everything works with your saved data.",
     offlineWithoutData: "You are offline. You can still edit your lists.",
     outdated: "Your score data is outdated. A newer version could not be downloaded.",
+    updating: "Updating score data…",
     sample: "Sample data: programmes and their figures are invented.",
   },
 };

@@ -46,12 +46,12 @@ export const catalogue: typeof english = {
   gate: {
     title: "Puan verilerini indirmek için bir kez bağlan",
     message: "Sonrasında her şey internetsiz çalışır.",
-    downloading: "Puan verileri indiriliyor…",
   },
   notice: {
     offline: "Çevrimdışısın. Her şey kayıtlı verilerinle çalışır.",
     offlineWithoutData: "Çevrimdışısın. Listelerini düzenleyebilirsin.",
     outdated: "Puan verilerin güncel değil. Yeni sürüm indirilemedi.",
+    updating: "Puan verileri güncelleniyor…",
     sample: "Örnek veri: programlar ve sayıları gerçek değil.",
   },
 };
