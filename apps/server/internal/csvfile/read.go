@@ -14,10 +14,18 @@ import (
 // ReadCatalogue reads a complete catalogue directory. Its error has one line for each
 // invalid cell, naming the file, line, column and value.
 func ReadCatalogue(directory string) (*catalogue.Catalogue, error) {
-	return readDirectory(directory, true)
+	result, err := readDirectory(directory, true)
+	if err != nil {
+		return nil, err
+	}
+	if err := checkDataYearResults(result); err != nil {
+		return nil, fmt.Errorf("%s: %w", historySchema.fileName, err)
+	}
+	return result, nil
 }
 
-// ReadReference is like ReadCatalogue, but also accepts a directory without programme files.
+// ReadReference is like ReadCatalogue, but accepts a directory whose programme files are
+// absent or lack the results of the data year.
 func ReadReference(directory string) (*catalogue.Catalogue, error) {
 	return readDirectory(directory, hasFile(directory, programmeSchema) || hasFile(directory, historySchema))
 }

@@ -5,6 +5,8 @@ import (
 	"slices"
 
 	"siram/internal/catalogue"
+	"siram/internal/number"
+	"siram/internal/placement"
 )
 
 func (d *directoryReader) readProgrammes() []catalogue.Programme {
@@ -19,9 +21,9 @@ func (d *directoryReader) readProgrammes() []catalogue.Programme {
 			ScoreType:          parseEnum(r, "score_type", catalogue.ScoreTypes),
 			Tuition:            parseOptionalEnum(r, "tuition", catalogue.Tuitions),
 			Language:           r.getText("language"),
-			DurationYears:      r.parseOptionalInteger("duration_years", durationBounds),
+			DurationYears:      r.parseOptionalInteger("duration_years", number.DurationBounds),
 			EducationType:      parseEnum(r, "education_type", catalogue.EducationTypes),
-			MinRankRequirement: r.parseOptionalInteger("min_rank_requirement", rankBounds),
+			MinRankRequirement: r.parseOptionalInteger("min_rank_requirement", number.RankBounds),
 			Restrictions:       parseEnumList(r, "restrictions", catalogue.Restrictions),
 			ConditionCodes:     r.parseCodeList("condition_codes"),
 		}
@@ -63,11 +65,11 @@ func (d *directoryReader) attachHistory(programmes []catalogue.Programme, dataYe
 func parseProgrammeYear(r *row, year int) catalogue.ProgrammeYear {
 	result := catalogue.ProgrammeYear{Year: year}
 	if !r.isBlank("min_score") {
-		result.MinScore = new(r.parseDecimal("min_score", scoreBounds))
+		result.MinScore = new(r.parseDecimal("min_score", number.ScoreBounds))
 	}
-	result.MinRank = r.parseOptionalInteger("min_rank", rankBounds)
-	result.Quota = r.parseOptionalInteger("quota", quotaBounds)
-	result.Filled = r.parseOptionalInteger("filled", quotaBounds)
+	result.MinRank = r.parseOptionalInteger("min_rank", number.RankBounds)
+	result.Quota = r.parseOptionalInteger("quota", number.QuotaBounds)
+	result.Filled = r.parseOptionalInteger("filled", number.QuotaBounds)
 	result.IsRankEstimated = !r.isBlank("is_rank_estimated") && r.parseBoolean("is_rank_estimated")
 	if r.hasError {
 		return result
@@ -75,7 +77,7 @@ func parseProgrammeYear(r *row, year int) catalogue.ProgrammeYear {
 	if result.IsRankEstimated && result.MinRank == nil {
 		r.rejectf("is_rank_estimated", "requires a min_rank")
 	}
-	if result.MinRank != nil && result.Quota != nil && result.Filled != nil && *result.Filled < *result.Quota {
+	if result.MinRank != nil && placement.HasVacancies(result) {
 		r.rejectf("min_rank", "must be blank, because filled %d is less than quota %d", *result.Filled, *result.Quota)
 	}
 	return result

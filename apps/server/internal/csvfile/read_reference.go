@@ -1,13 +1,11 @@
 package csvfile
 
 import (
-	"regexp"
 	"strings"
 
 	"siram/internal/catalogue"
+	"siram/internal/number"
 )
-
-var versionPattern = regexp.MustCompile(`^\d{1,9}(\.\d{1,9}){0,3}$`)
 
 func (d *directoryReader) readExamConfig() catalogue.ExamConfig {
 	configs := parseRows(d, examConfigSchema, parseExamConfig)
@@ -29,7 +27,7 @@ func parseExamConfig(r *row) catalogue.ExamConfig {
 		MinBasicRawScore: r.parseDecimal("min_basic_raw_score", rawScoreBounds),
 		IsSample:         r.parseBoolean("is_sample"),
 	}
-	if !versionPattern.MatchString(config.CatalogueVersion) {
+	if _, err := catalogue.ParseVersion(config.CatalogueVersion); err != nil {
 		r.rejectf("catalogue_version", "is not one to four numbers separated by dots, such as 2026.1")
 	}
 	if !r.isBlank("exam_end_date") {
@@ -80,7 +78,7 @@ func (d *directoryReader) readConditionRules() []catalogue.ConditionRule {
 	return parseRows(d, conditionRuleSchema, func(r *row) catalogue.ConditionRule {
 		rule := catalogue.ConditionRule{
 			Code:               d.addPrimaryKey(r, "code", r.parseCode("code")),
-			MinRankRequirement: r.parseOptionalInteger("min_rank_requirement", rankBounds),
+			MinRankRequirement: r.parseOptionalInteger("min_rank_requirement", number.RankBounds),
 			Restriction:        parseOptionalEnum(r, "restriction", catalogue.Restrictions),
 		}
 		if r.isBlank("min_rank_requirement") && r.isBlank("restriction") {

@@ -5,6 +5,7 @@ import (
 	"slices"
 
 	"siram/internal/catalogue"
+	"siram/internal/number"
 )
 
 // scoringGroup is the rows of one year and score type.
@@ -90,8 +91,8 @@ func parseRankPoints(rows []*row) []catalogue.RankPoint {
 	rowsByScore := map[float64]*row{}
 	for _, r := range rows {
 		point := catalogue.RankPoint{
-			Score: r.parseDecimal("score", scoreBounds),
-			Rank:  r.parseInteger("cumulative_count", rankBounds),
+			Score: r.parseDecimal("score", number.ScoreBounds),
+			Rank:  r.parseInteger("cumulative_count", number.RankBounds),
 		}
 		scores.addUnique(r, "score", point.Score)
 		if !r.hasError {

@@ -77,30 +77,25 @@ func (r *row) parseCodeList(column string) []string {
 	return codes
 }
 
-func (r *row) parseInteger(column string, limits bounds) int {
-	return parseNumber(r, column, limits, number.ParseInteger)
+func (r *row) parseInteger(column string, bounds number.Bounds) int {
+	return parseCell(r, column, bounds.ParseInteger)
 }
 
-func (r *row) parseDecimal(column string, limits bounds) float64 {
-	return parseNumber(r, column, limits, number.ParseDecimal)
+func (r *row) parseDecimal(column string, bounds number.Bounds) float64 {
+	return parseCell(r, column, bounds.ParseDecimal)
 }
 
-func (r *row) parseOptionalInteger(column string, limits bounds) *int {
+func (r *row) parseOptionalInteger(column string, bounds number.Bounds) *int {
 	if r.isBlank(column) {
 		return nil
 	}
-	return new(r.parseInteger(column, limits))
+	return new(r.parseInteger(column, bounds))
 }
 
-func parseNumber[T int | float64](r *row, column string, limits bounds, parse func(string) (T, error)) T {
+func parseCell[T any](r *row, column string, parse func(string) (T, error)) T {
 	value, err := parse(r.getText(column))
 	if err != nil {
 		r.rejectf(column, "%v", err)
-		return 0
-	}
-	if value < T(limits.min) || value > T(limits.max) {
-		r.rejectf(column, "is not between %d and %d", limits.min, limits.max)
-		return 0
 	}
 	return value
 }

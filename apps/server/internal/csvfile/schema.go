@@ -1,6 +1,8 @@
 // Package csvfile reads and writes a catalogue directory. docs/catalogue-format.md describes its files.
 package csvfile
 
+import "siram/internal/number"
+
 // schema is the name and the columns of one file.
 type schema struct {
 	fileName        string
@@ -63,18 +65,9 @@ const (
 	baseTerm      = "base"
 )
 
-// bounds is the inclusive range of a numeric column.
-type bounds struct {
-	min, max int
-}
-
 var (
-	yearBounds          = bounds{2000, 2100}
-	scoreBounds         = bounds{100, 600} // Bonus points lift a placement score above 560.
-	rawScoreBounds      = bounds{0, 500}
-	weightBounds        = bounds{0, 20}
-	rankBounds          = bounds{1, 10_000_000}
-	quotaBounds         = bounds{0, 1_000_000}
-	questionCountBounds = bounds{1, 200}
-	durationBounds      = bounds{1, 10}
+	yearBounds          = number.Bounds{Min: 2000, Max: 2100}
+	rawScoreBounds      = number.Bounds{Min: 0, Max: 500}
+	weightBounds        = number.Bounds{Min: 0, Max: 20}
+	questionCountBounds = number.Bounds{Min: 1, Max: 200}
 )

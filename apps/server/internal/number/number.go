@@ -24,9 +24,9 @@ var (
 	decimalPattern   = regexp.MustCompile(`^-?\d+([.,]\d+)?$`)
 )
 
-// ParseInteger accepts "12000", "12000.0", "12 000" and "1.200.000".
+// parseInteger accepts "12000", "12000.0", "12 000" and "1.200.000".
 // It rejects "12.000" and "12,000", which are 12 in one locale and 12000 in another.
-func ParseInteger(text string) (int, error) {
+func parseInteger(text string) (int, error) {
 	if value, err := strconv.Atoi(text); err == nil {
 		return value, nil
 	}
@@ -45,9 +45,9 @@ func ParseInteger(text string) (int, error) {
 	return value, nil
 }
 
-// ParseDecimal accepts a decimal point or a decimal comma. Scores and coefficients are
+// parseDecimal accepts a decimal point or a decimal comma. Scores and coefficients are
 // below 1000, so a separator never marks thousands.
-func ParseDecimal(text string) (float64, error) {
+func parseDecimal(text string) (float64, error) {
 	if !decimalPattern.MatchString(text) {
 		return 0, errNotDecimal
 	}

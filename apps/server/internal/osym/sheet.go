@@ -1,0 +1,119 @@
+package osym
+
+import (
+	"archive/zip"
+	"errors"
+	"fmt"
+	"os"
+	"slices"
+	"strconv"
+	"strings"
+
+	excel "github.com/jloor/go-excel-reader"
+	"golang.org/x/text/unicode/norm"
+)
+
+const (
+	maxFileBytes     = 32 << 20
+	maxUnzippedBytes = 128 << 20
+	maxRowCount      = 100_000
+	maxColumnCount   = 100
+)
+
+// sheetRow is a row that has at least one value.
+type sheetRow struct {
+	number int // As a spreadsheet shows it.
+	cells  []string
+}
+
+func readSheets(path string) ([][]sheetRow, error) {
+	file, err := os.Open(path)
+	if err != nil {
+		return nil, errors.Unwrap(err) // The caller names the path.
+	}
+	defer file.Close()
+	if err := checkFile(file); err != nil {
+		return nil, err
+	}
+	workbook, err := excel.OpenReader(file, excel.WithErrorValues(true))
+	if err != nil {
+		return nil, newUnreadableError(err)
+	}
+	defer workbook.Close()
+
+	var sheets [][]sheetRow
+	rowCount := 0
+	for workbook.NextSheet() {
+		var rows []sheetRow
+		for workbook.Read() {
+			cells := readCells(workbook)
+			if !slices.ContainsFunc(cells, func(cell string) bool { return cell != "" }) {
+				continue
+			}
+			if rowCount++; rowCount > maxRowCount {
+				return nil, fmt.Errorf("the row count exceeds the limit of %d", maxRowCount)
+			}
+			rows = append(rows, sheetRow{number: workbook.RowIndex() + 1, cells: cells})
+		}
+		sheets = append(sheets, rows)
+	}
+	if err := workbook.Err(); err != nil {
+		return nil, newUnreadableError(err)
+	}
+	return sheets, nil
+}
+
+func checkFile(file *os.File) error {
+	info, err := file.Stat()
+	if err != nil {
+		return err
+	}
+	if info.Size() > maxFileBytes {
+		return fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
+	}
+	format, err := excel.Detect(file)
+	switch {
+	case err != nil:
+		return newUnreadableError(err)
+	case format == excel.FormatXLSX:
+		return checkUnzippedSize(file, info.Size())
+	case format == excel.FormatXLS:
+		return nil
+	default:
+		return newUnreadableError(excel.ErrUnknownFormat)
+	}
+}
+
+// checkUnzippedSize can trust the declared sizes: archive/zip fails on an entry that exceeds its own.
+func checkUnzippedSize(file *os.File, fileSize int64) error {
+	archive, err := zip.NewReader(file, fileSize)
+	if err != nil {
+		return newUnreadableError(err)
+	}
+	remainingBytes := uint64(maxUnzippedBytes)
+	for _, entry := range archive.File {
+		if entry.UncompressedSize64 > remainingBytes {
+			return fmt.Errorf("the unzipped size exceeds the limit of %d MiB", maxUnzippedBytes>>20)
+		}
+		remainingBytes -= entry.UncompressedSize64
+	}
+	return nil
+}
+
+func newUnreadableError(cause error) error {
+	return fmt.Errorf("not a readable .xls or .xlsx workbook (%w); download it again or save it as .xlsx", cause)
+}
+
+func readCells(workbook excel.Reader) []string {
+	cells := make([]string, min(workbook.FieldCount(), maxColumnCount))
+	for index := range cells {
+		switch value := workbook.GetValue(index).(type) {
+		case nil:
+		case float64:
+			cells[index] = strconv.FormatFloat(value, 'f', -1, 64)
+		default:
+			cells[index] = norm.NFC.String(strings.Join(strings.Fields(fmt.Sprint(value)), " "))
+		}
+	}
+	return cells
+}
