@@ -25,7 +25,7 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	command.AddCommand(newExportCommand())
+	command.AddCommand(newMigrateCommand(), newPublishCommand(), newExportCommand(), newServeCommand())
 	return command
 }
 

@@ -4,6 +4,7 @@ package publishing
 import (
 	"siram/internal/catalogue"
 	"siram/internal/csvfile"
+	"siram/internal/forecast"
 )
 
 // ReadRelease reads a catalogue directory and builds its release.
@@ -20,5 +21,5 @@ func BuildRelease(source *catalogue.Catalogue) (*catalogue.Release, error) {
 	if err := source.Validate(); err != nil {
 		return nil, err
 	}
-	return catalogue.NewRelease(source, nil), nil
+	return catalogue.NewRelease(source, forecast.PredictCutoffs(source)), nil
 }
