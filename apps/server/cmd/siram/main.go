@@ -25,7 +25,7 @@ func newRootCommand() *cobra.Command {
 		SilenceUsage:      true,
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
-	command.AddCommand(newMigrateCommand(), newPublishCommand(), newExportCommand(), newServeCommand())
+	command.AddCommand(newMigrateCommand(), newPublishCommand(), newExportCommand(), newConvertCommand(), newServeCommand())
 	return command
 }
 
