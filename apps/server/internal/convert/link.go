@@ -30,7 +30,7 @@ type predecessorIndex struct {
 func linkListings(older, newer listing) {
 	index := predecessorIndex{older: older, byCutoff: map[cutoffKey][]*entry{}, byName: map[nameKey][]*entry{}}
 	for code, e := range older.entries {
-		if minScore := e.getMinScore(); minScore != nil {
+		if minScore := e.getMinScore(older.year); minScore != nil {
 			key := cutoffKey{e.scoreType, *minScore}
 			index.byCutoff[key] = append(index.byCutoff[key], e)
 		}
@@ -47,13 +47,14 @@ func (index predecessorIndex) findPredecessor(e *entry) *entry {
 	if e.isMarkedNew() {
 		return nil
 	}
-	// A guide confirms that the programme existed the year before, and quotes its score to five decimals.
-	isConfirmed := e.guide != nil && index.older.year == e.year-1
-	if isConfirmed && e.guide.PreviousScore != nil {
-		if matches := index.byCutoff[cutoffKey{e.scoreType, *e.guide.PreviousScore}]; len(matches) == 1 {
+	// A score has five decimals, so it identifies a programme under any code.
+	if minScore := e.getMinScore(index.older.year); minScore != nil {
+		if matches := index.byCutoff[cutoffKey{e.scoreType, *minScore}]; len(matches) == 1 {
 			return matches[0]
 		}
 	}
+	// A guide that does not mark a programme as new confirms that it existed the year before.
+	isConfirmed := e.guide != nil && index.older.year == e.year-1
 	if sameCode := index.older.entries[e.code]; sameCode != nil && (isConfirmed || isSimilar(sameCode, e)) {
 		return sameCode
 	}
@@ -80,9 +81,14 @@ func (e *entry) getNameKey() nameKey {
 	return nameKey{e.universityCode, e.scoreType, e.name}
 }
 
-func (e *entry) getMinScore() *float64 {
-	if e.result != nil {
+// getMinScore returns the programme's minimum score in year, if one of the entry's sources has it.
+func (e *entry) getMinScore(year int) *float64 {
+	switch {
+	case e.result != nil && year == e.year:
 		return e.result.MinScore
+	case e.guide != nil && e.guide.PreviousScore != nil && year == e.year-1:
+		return e.guide.PreviousScore
+	default:
+		return e.getInputRow(year).MinScore
 	}
-	return e.getInputRow().MinScore
 }

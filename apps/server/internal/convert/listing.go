@@ -82,12 +82,12 @@ func (e *entry) findInput() *catalogue.Programme {
 	return nil
 }
 
-// getInputRow returns the input's history row for the entry's year, or the zero value.
-func (e *entry) getInputRow() catalogue.ProgrammeYear {
+// getInputRow returns the input's history row for year, or the zero value.
+func (e *entry) getInputRow(year int) catalogue.ProgrammeYear {
 	if e.input == nil {
 		return catalogue.ProgrammeYear{}
 	}
-	row, _ := e.input.FindYear(e.year)
+	row, _ := e.input.FindYear(year)
 	return row
 }
 
@@ -98,7 +98,7 @@ func (l listing) listOfferedEntries() []*entry {
 	switch {
 	case slices.ContainsFunc(entries, func(e *entry) bool { return e.result != nil }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.result == nil })
-	case slices.ContainsFunc(entries, func(e *entry) bool { return placement.HasResult(e.getInputRow()) }):
+	case slices.ContainsFunc(entries, func(e *entry) bool { return placement.HasResult(e.getInputRow(l.year)) }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.input == nil })
 	case slices.ContainsFunc(entries, func(e *entry) bool { return e.guide != nil }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.guide == nil })
