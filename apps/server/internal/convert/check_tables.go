@@ -39,6 +39,9 @@ func checkTables(tables []osym.Table, input *catalogue.Catalogue) error {
 		errs.Addf("the %d quota guide (Tables 3 and 4) is missing: the input has no programmes of that year, "+
 			"and only the guide has their rank requirements", newestYear)
 	}
+	if hasGuide[newestYear] && len(input.ConditionRules) == 0 {
+		errs.Addf("condition_rules.csv: expected at least 1 data row, because rank requirements come from these rules")
+	}
 	if dataYear := input.ExamConfig.DataYear; newestYear > dataYear+1 {
 		errs.Addf("exam_config.csv: data_year %d is more than one year before the %d workbooks; "+
 			"update the catalogue to data_year %d first", dataYear, newestYear, newestYear-1)

@@ -43,7 +43,9 @@ func buildProgramme(e *entry, university catalogue.University, rules map[string]
 		addRestriction(&programme, restriction)
 	}
 	programme.Code, programme.UniversityCode, programme.ScoreType = e.code, e.universityCode, e.scoreType
-	programme.PreviousCode = findPreviousCode(e)
+	if e.isRenumbered() {
+		programme.PreviousCode = e.predecessor.code
+	}
 	programme.History = buildHistory(e)
 	return programme
 }
@@ -94,17 +96,10 @@ func addRestriction(programme *catalogue.Programme, restriction catalogue.Restri
 	}
 }
 
-// findPreviousCode returns the programme's code before its latest renumbering, or "".
-func findPreviousCode(e *entry) string {
-	for current := e; current != nil; current = current.predecessor {
-		if current.code != e.code {
-			return current.code
-		}
-		if current.input != nil && current.input.PreviousCode != "" {
-			return current.input.PreviousCode
-		}
-	}
-	return ""
+// isRenumbered reports a change from the code that users' saved lists can hold: last year's or the input's.
+func (e *entry) isRenumbered() bool {
+	previous := e.predecessor
+	return previous != nil && previous.code != e.code && (previous.year == e.year-1 || previous.input != nil)
 }
 
 // hasUnknownConditions is true for a programme that only the placement results list.

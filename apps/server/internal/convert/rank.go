@@ -28,7 +28,7 @@ func estimateRanks(programmes []catalogue.Programme, distributions []catalogue.R
 }
 
 func needsEstimate(row catalogue.ProgrammeYear) bool {
-	return placement.IsFilled(row) && row.MinScore != nil && (row.MinRank == nil || row.IsRankEstimated)
+	return placement.IsFilled(row) && (row.MinRank == nil || row.IsRankEstimated)
 }
 
 func findDistribution(distributions []catalogue.RankTable, year int, scoreType catalogue.ScoreType) []catalogue.RankPoint {

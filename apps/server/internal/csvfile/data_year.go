@@ -1,6 +1,7 @@
 package csvfile
 
 import (
+	"errors"
 	"fmt"
 	"slices"
 
@@ -11,6 +12,10 @@ import (
 // checkDataYearResults rejects a data_year that was raised before its results or ranks were
 // converted. A missing rank means "did not fill", so every programme would be shown as safe.
 func checkDataYearResults(c *catalogue.Catalogue) error {
+	hasHistory := func(programme catalogue.Programme) bool { return len(programme.History) > 0 }
+	if len(c.Programmes) > 0 && !slices.ContainsFunc(c.Programmes, hasHistory) {
+		return errors.New("expected at least 1 data row, found 0")
+	}
 	dataYear := c.ExamConfig.DataYear
 	var allRows []catalogue.ProgrammeYear
 	rowsByScoreType := map[catalogue.ScoreType][]catalogue.ProgrammeYear{}

@@ -7,8 +7,6 @@ import (
 	"strings"
 	"time"
 
-	"golang.org/x/text/unicode/norm"
-
 	"siram/internal/errorlist"
 	"siram/internal/number"
 )
@@ -36,7 +34,7 @@ func (r *row) getText(column string) string {
 	if !isPresent {
 		return ""
 	}
-	return unescapeFormula(norm.NFC.String(strings.TrimSpace(r.cells[index])))
+	return unescapeFormula(strings.TrimSpace(r.cells[index]))
 }
 
 func (r *row) isBlank(column string) bool {

@@ -1,7 +1,6 @@
 package csvfile
 
 import (
-	"bytes"
 	"encoding/csv"
 	"errors"
 	"fmt"
@@ -10,6 +9,8 @@ import (
 	"slices"
 	"strings"
 	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
 )
 
 const (
@@ -21,7 +22,10 @@ const (
 var delimiters = []rune{',', ';', '\t'}
 
 // headerReplacer undoes Turkish casing of the letter i and removes word separators.
-var headerReplacer = strings.NewReplacer("ı", "i", "_", "", "-", "", " ", "", "\u00A0", "")
+var headerReplacer = strings.NewReplacer("ı", "i", "_", "", "-", "", " ", "")
+
+// whitespaceReplacer normalizes line endings and no-break spaces.
+var whitespaceReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00A0", " ")
 
 // table is a CSV file whose records are positioned after the header row.
 type table struct {
@@ -52,39 +56,40 @@ func openTable(path string, fileSchema schema) (*table, error) {
 	return opened, nil
 }
 
-func readText(path string) ([]byte, error) {
+func readText(path string) (string, error) {
 	info, err := os.Stat(path)
 	if err != nil {
-		return nil, err
+		return "", err
 	}
 	if !info.Mode().IsRegular() {
-		return nil, errors.New("not a regular file")
+		return "", errors.New("not a regular file")
 	}
 	if info.Size() > maxFileBytes {
-		return nil, fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
+		return "", fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
 	}
 	content, err := os.ReadFile(path)
 	if err != nil {
-		return nil, err
+		return "", err
 	}
+	text := whitespaceReplacer.Replace(strings.TrimPrefix(string(content), byteOrderMark))
 	lineNumber := 0
-	for line := range bytes.Lines(content) {
+	for line := range strings.Lines(text) {
 		lineNumber++
 		if lineNumber > maxLineCount {
-			return nil, fmt.Errorf("the row count exceeds the limit of %d", maxLineCount)
+			return "", fmt.Errorf("the row count exceeds the limit of %d", maxLineCount)
 		}
-		if !utf8.Valid(line) || bytes.IndexByte(line, 0) >= 0 {
-			return nil, fmt.Errorf(`line %d is not UTF-8 text; save the file as "CSV UTF-8"`, lineNumber)
+		if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
+			return "", fmt.Errorf(`line %d is not UTF-8 text; save the file as "CSV UTF-8"`, lineNumber)
 		}
 	}
-	return bytes.TrimPrefix(content, []byte(byteOrderMark)), nil
+	return norm.NFC.String(text), nil
 }
 
 // findHeader finds the first row that names every column. The delimiter is the one that splits that row.
-func findHeader(content []byte, columns []string) (*table, error) {
+func findHeader(content string, columns []string) (*table, error) {
 	fewestMissing := columns
 	for _, delimiter := range delimiters {
-		records := csv.NewReader(bytes.NewReader(content))
+		records := csv.NewReader(strings.NewReader(content))
 		records.Comma = delimiter
 		records.FieldsPerRecord = -1
 		records.TrimLeadingSpace = delimiter != '\t'

@@ -26,6 +26,9 @@ func (b Bounds) ParseDecimal(text string) (float64, error) {
 }
 
 func parseWithin[T int | float64](bounds Bounds, text string, parse func(string) (T, error)) (T, error) {
+	if exponentPattern.MatchString(text) {
+		return 0, errExponent
+	}
 	value, err := parse(text)
 	if err != nil {
 		return 0, err

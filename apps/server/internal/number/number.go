@@ -13,6 +13,7 @@ import (
 var (
 	errNotInteger = errors.New("is not an integer")
 	errNotDecimal = errors.New("is not a decimal number")
+	errExponent   = errors.New("is in scientific notation, which can drop digits; write the number in full")
 	errAmbiguous  = errors.New("is ambiguous: the separator may mark thousands or decimals; write the integer without it")
 )
 
@@ -21,6 +22,7 @@ var (
 	integerPattern   = regexp.MustCompile(`^(-?\d+)[.,]0+$`)
 	groupedPattern   = regexp.MustCompile(`^-?[1-9]\d{0,2}((\.\d{3})+|(,\d{3})+|(\pZ\d{3})+)$`)
 	separatorPattern = regexp.MustCompile(`[.,\pZ]`)
+	exponentPattern  = regexp.MustCompile(`^-?[\d.,]+[eE][+-]?\d+$`)
 	decimalPattern   = regexp.MustCompile(`^-?\d+([.,]\d+)?$`)
 )
 
