@@ -29,7 +29,7 @@ const (
 func Serve(ctx context.Context, address string, source ReleaseSource) error {
 	listener, err := net.Listen("tcp", address)
 	if err != nil {
-		return err
+		return fmt.Errorf("HTTP_ADDRESS %q: %w", address, err)
 	}
 	defer listener.Close()
 
@@ -72,6 +72,9 @@ func startReloadJob(ctx context.Context, cache *documentCache) (*cron.Cron, erro
 		return nil, fmt.Errorf("schedule catalogue reload: %w", err)
 	}
 	reloadCache()
+	if cache.latest.Load() == nil {
+		slog.Warn(notLoadedMessage)
+	}
 	scheduler.Start()
 	return scheduler, nil
 }
