@@ -14,6 +14,7 @@ const FEATURES = [
   "explore",
   "lists",
   "robot",
+  "home",
   "settings",
 ].map((feature) => `${SOURCE}/features/${feature}`);
 

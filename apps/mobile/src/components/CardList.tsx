@@ -1,27 +1,42 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
-import { spacing } from "@/theme";
+import { spacing, useWindowClass } from "@/theme";
 
 import { useBodyScrollProps } from "./Screen";
+import { VirtualList } from "./VirtualList";
 
-function Separator() {
-  return <View style={styles.separator} />;
+const CELL_PADDING = spacing.xs;
+
+interface CardListProps<Item> extends FlashListProps<Item> {
+  /** For headings between the cards. */
+  isFullWidth?: (item: Item) => boolean;
 }
 
-/** A virtualised list that is the body of a Screen. */
-export function CardList<Item>(props: FlashListProps<Item>) {
+/** A virtualised list of cards, in two columns on a tablet. */
+export function CardList<Item>({ renderItem, isFullWidth, ...props }: CardListProps<Item>) {
+  const { isTablet, screenPadding } = useWindowClass();
+  const { contentContainerStyle } = useBodyScrollProps();
+  const columnCount = isTablet ? 2 : 1;
   return (
-    <FlashList
-      {...useBodyScrollProps()}
-      ItemSeparatorComponent={Separator}
-      // Sorting or filtering must not scroll to wherever the first visible row went.
-      maintainVisibleContentPosition={{ disabled: true }}
+    <VirtualList
+      numColumns={columnCount}
+      overrideItemLayout={(layout, item) => {
+        layout.span = isFullWidth?.(item) ? columnCount : 1;
+      }}
+      contentContainerStyle={{
+        ...contentContainerStyle,
+        paddingTop: 0,
+        paddingHorizontal: screenPadding - CELL_PADDING,
+      }}
+      ListHeaderComponentStyle={styles.header}
+      renderItem={(info) => <View style={styles.cell}>{renderItem?.(info)}</View>}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  separator: { height: spacing.sm },
+  header: { padding: CELL_PADDING },
+  cell: { flexGrow: 1, padding: CELL_PADDING },
 });

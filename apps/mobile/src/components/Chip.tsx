@@ -1,3 +1,6 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+
 import { borderWidth, createStylesHook, MIN_TOUCH_SIZE, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -8,11 +11,11 @@ import { Touchable } from "./Touchable";
 interface ChipProps {
   label: string;
   onPress: () => void;
-  role?: "button" | "radio" | "checkbox";
-  isSelected?: boolean;
+  role: "radio" | "checkbox";
+  isSelected: boolean;
 }
 
-export function Chip({ label, onPress, role = "button", isSelected }: ChipProps) {
+export function Chip({ label, onPress, role, isSelected }: ChipProps) {
   const styles = useStyles();
   return (
     <Touchable
@@ -57,6 +60,18 @@ export function ChipGroup<Option extends string>({
         />
       ))}
     </Row>
+  );
+}
+
+export function ChipScroller({ children }: { children: ReactNode }) {
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+    >
+      <Row>{children}</Row>
+    </ScrollView>
   );
 }
 

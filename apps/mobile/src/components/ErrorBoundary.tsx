@@ -2,8 +2,7 @@ import { Component, type ReactNode } from "react";
 
 import { i18n } from "@/i18n";
 
-import { EmptyState } from "./EmptyState";
-import { Screen, ScrollBody } from "./Screen";
+import { FailureScreen } from "./FailureScreen";
 
 /** Replaces a crashed tree with a way back, which mounts `children` anew. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError: boolean }> {
@@ -16,20 +15,15 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, { hasError
   override render() {
     if (!this.state.hasError) return this.props.children;
     return (
-      <Screen>
-        <ScrollBody>
-          <EmptyState
-            mood="worried"
-            title={i18n.t("common.crash.title")}
-            message={i18n.t("common.crash.message")}
-            action={{
-              label: i18n.t("common.crash.action"),
-              icon: "home",
-              onPress: () => this.setState({ hasError: false }),
-            }}
-          />
-        </ScrollBody>
-      </Screen>
+      <FailureScreen
+        title={i18n.t("common.crash.title")}
+        message={i18n.t("common.crash.message")}
+        action={{
+          label: i18n.t("common.crash.action"),
+          icon: "home",
+          onPress: () => this.setState({ hasError: false }),
+        }}
+      />
     );
   }
 }

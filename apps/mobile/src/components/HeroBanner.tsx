@@ -4,11 +4,20 @@ import Svg, { Circle, Path } from "react-native-svg";
 
 import { borderWidth, createStylesHook, radius, spacing, useColors, useWindowClass } from "@/theme";
 
+import { AppText } from "./AppText";
+
 function buildStepPath(x: number, y: number): string {
   return `M${x} 112 V${y + 11} q0 -11 11 -11 h16 q11 0 11 11 V112 Z`;
 }
 
-export function HeroBanner({ children }: { children: ReactNode }) {
+interface HeroBannerProps {
+  caption: string;
+  footnote: string;
+  /** The headline figure. */
+  children: ReactNode;
+}
+
+export function HeroBanner({ caption, footnote, children }: HeroBannerProps) {
   const colors = useColors();
   const styles = useStyles();
   const artScale = useWindowClass().isCompact ? 0.5 : 1;
@@ -22,7 +31,15 @@ export function HeroBanner({ children }: { children: ReactNode }) {
           <Circle cx={107} cy={15} r={13} fill={colors.mascot} />
         </Svg>
       </View>
-      <View accessible>{children}</View>
+      <View accessible style={styles.content}>
+        <AppText variant="label" color="onBanner">
+          {caption}
+        </AppText>
+        {children}
+        <AppText variant="caption" color="onBanner" style={styles.footnote}>
+          {footnote}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -38,5 +55,7 @@ const useStyles = createStylesHook((colors) => ({
     borderBottomWidth: borderWidth.edge,
     borderColor: colors.bannerEdge,
   },
+  content: { paddingRight: spacing.xl },
+  footnote: { paddingRight: spacing.xxxl * 2 },
   art: { position: "absolute", right: spacing.xl, bottom: 0 },
 }));

@@ -5,30 +5,26 @@ import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { type AccentName, type ForegroundColor, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
-import { createLinearScale } from "./chart-scale";
+import { createLinearScale, selectSpacedItems } from "./chart-layout";
 
 const HEIGHT = 156;
 const PLOT_TOP = 28;
 const PLOT_BOTTOM = 108;
 const BASELINE = 134;
 const LABEL_WIDTH = 64;
+const MIN_LABEL_DISTANCE = 56;
 const OFFSET_ABOVE = -25;
 const OFFSET_BELOW = 9;
 
-export interface ChartPoint {
+interface ChartPoint {
   x: number;
   y: number;
-  axisLabel?: string;
-  hasValueLabel: boolean;
 }
 
 /** A predicted point, drawn as an interval after the last known one. */
-export interface ChartInterval {
-  x: number;
-  y: number;
+interface ChartInterval extends ChartPoint {
   topY: number;
   bottomY: number;
-  axisLabel: string;
 }
 
 interface LineChartProps {
@@ -37,7 +33,8 @@ interface LineChartProps {
   /** Ascending by x. */
   points: ChartPoint[];
   interval?: ChartInterval;
-  formatValue: (y: number) => string;
+  formatX: (x: number) => string;
+  formatY: (y: number) => string;
   /** Draws smaller values higher, as ranks need. */
   isInverted?: boolean;
   accent?: AccentName;
@@ -60,7 +57,15 @@ export function LineChart({ label, ...plot }: LineChartProps) {
 
 type PlotProps = Omit<LineChartProps, "label"> & { width: number };
 
-function Plot({ width, points, interval, formatValue, isInverted, accent = "blue" }: PlotProps) {
+function Plot({
+  width,
+  points,
+  interval,
+  formatX,
+  formatY,
+  isInverted,
+  accent = "blue",
+}: PlotProps) {
   const colors = useColors();
   const { fill, tint } = colors.accents[accent];
   const [first] = points;
@@ -119,12 +124,10 @@ function Plot({ width, points, interval, formatValue, isInverted, accent = "blue
           />
         ))}
       </Svg>
-      {points.map(({ x, y, axisLabel, hasValueLabel }, index) => (
-        <Fragment key={index}>
-          {hasValueLabel && (
-            <Label x={scaleX(x)} y={scaleY(y) + OFFSET_ABOVE} text={formatValue(y)} />
-          )}
-          {axisLabel !== undefined && <AxisLabel x={scaleX(x)} text={axisLabel} />}
+      {selectSpacedItems(points, ({ x }) => scaleX(x), MIN_LABEL_DISTANCE).map(({ x, y }) => (
+        <Fragment key={x}>
+          <Label x={scaleX(x)} y={scaleY(y) + OFFSET_ABOVE} text={formatY(y)} />
+          <AxisLabel x={scaleX(x)} text={formatX(x)} />
         </Fragment>
       ))}
       {interval && (
@@ -132,16 +135,16 @@ function Plot({ width, points, interval, formatValue, isInverted, accent = "blue
           <Label
             x={scaleX(interval.x)}
             y={scaleY(interval.topY) + OFFSET_ABOVE}
-            text={formatValue(interval.topY)}
+            text={formatY(interval.topY)}
             color={accent}
           />
           <Label
             x={scaleX(interval.x)}
             y={scaleY(interval.bottomY) + OFFSET_BELOW}
-            text={formatValue(interval.bottomY)}
+            text={formatY(interval.bottomY)}
             color={accent}
           />
-          <AxisLabel x={scaleX(interval.x)} text={interval.axisLabel} />
+          <AxisLabel x={scaleX(interval.x)} text={formatX(interval.x)} />
         </>
       )}
     </>

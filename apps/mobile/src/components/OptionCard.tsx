@@ -5,14 +5,21 @@ import { Icon } from "./Icon";
 import { LabelRow, type LabelRowProps } from "./LabelRow";
 
 interface OptionCardProps extends LabelRowProps {
+  role?: "radio" | "checkbox";
   isSelected: boolean;
   onPress: () => void;
   children?: ReactNode;
 }
 
-export function OptionCard({ isSelected, onPress, children, ...label }: OptionCardProps) {
+export function OptionCard({
+  role = "radio",
+  isSelected,
+  onPress,
+  children,
+  ...label
+}: OptionCardProps) {
   return (
-    <PressableCard role="radio" aria-checked={isSelected} isSelected={isSelected} onPress={onPress}>
+    <PressableCard role={role} aria-checked={isSelected} isSelected={isSelected} onPress={onPress}>
       <LabelRow {...label}>
         <Icon
           name={isSelected ? "checkmark-circle" : "ellipse-outline"}

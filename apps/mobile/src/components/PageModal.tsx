@@ -4,6 +4,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
+import { ToastHost } from "./ToastHost";
 
 interface PageModalProps {
   title: string;
@@ -26,6 +27,7 @@ export function PageModal({ title, onClose, footer, children }: PageModalProps) 
         <Screen header={<ScreenHeader title={title} onBack={onClose} />} footer={footer}>
           {children}
         </Screen>
+        <ToastHost />
       </SafeAreaProvider>
     </Modal>
   );

@@ -20,3 +20,22 @@ export function groupBy<Item, Key>(
 export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+/** The `count` items with the smallest keys, ascending. Much faster than sorting a long array. */
+export function takeSmallest<Item>(
+  items: readonly Item[],
+  count: number,
+  getKey: (item: Item) => number,
+): Item[] {
+  const smallest: { item: Item; key: number }[] = [];
+  let maxKey = Infinity;
+  for (const item of items) {
+    const key = getKey(item);
+    if (key >= maxKey) continue;
+    const index = smallest.findIndex((other) => other.key > key);
+    smallest.splice(index === -1 ? smallest.length : index, 0, { item, key });
+    if (smallest.length > count) smallest.pop();
+    maxKey = smallest[count - 1]?.key ?? Infinity;
+  }
+  return smallest.map(({ item }) => item);
+}

@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { i18n } from "@/i18n";
+
 interface Confirmation {
   title: string;
   message: string;
@@ -16,4 +18,14 @@ export function requestConfirmation(confirmation: Confirmation): void {
 
 export function dismissConfirmation(): void {
   useConfirmation.setState(null, true);
+}
+
+/** Asks before leaving a form whose input is not saved. */
+export function confirmDiscard(onConfirm: () => void): void {
+  requestConfirmation({
+    title: i18n.t("common.discard.title"),
+    message: i18n.t("common.discard.message"),
+    confirmLabel: i18n.t("common.discard.confirm"),
+    onConfirm,
+  });
 }

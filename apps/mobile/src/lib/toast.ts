@@ -1,5 +1,7 @@
 import { create } from "zustand";
 
+import { i18n } from "@/i18n";
+
 export interface Toast {
   message: string;
   tone: "success" | "info" | "error";
@@ -14,4 +16,8 @@ export function showToast(toast: Toast): void {
 
 export function hideToast(): void {
   useToast.setState(null, true);
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast({ tone: "info", message, action: { label: i18n.t("common.undo"), onPress: onUndo } });
 }

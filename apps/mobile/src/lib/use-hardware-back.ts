@@ -1,14 +1,20 @@
+import { useNavigation } from "@react-navigation/native";
 import { useEffect, useEffectEvent } from "react";
 import { BackHandler } from "react-native";
 
-/** Handles Android's back button. It subscribes once, so the component mounted last has priority. */
+/**
+ * Handles Android's back button while the screen has focus. It subscribes once, so the component
+ * that mounted last has priority.
+ */
 export function useHardwareBack(onBack: () => void): void {
-  const handleBack = useEffectEvent(onBack);
+  const navigation = useNavigation();
+  const handleBack = useEffectEvent(() => {
+    if (!navigation.isFocused()) return false;
+    onBack();
+    return true;
+  });
   useEffect(() => {
-    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-      handleBack();
-      return true;
-    });
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => handleBack());
     return () => subscription.remove();
   }, []);
 }

@@ -5,10 +5,12 @@ import { type Colors, darkColors, lightColors } from "./colors";
 
 export type ColorScheme = "light" | "dark";
 
+export const PALETTES: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+
 export const ColorSchemeContext = createContext<ColorScheme>("light");
 
 export function useColors(): Colors {
-  return use(ColorSchemeContext) === "dark" ? darkColors : lightColors;
+  return PALETTES[use(ColorSchemeContext)];
 }
 
 /** Builds one StyleSheet per colour scheme, and returns a hook that selects the active one. */
