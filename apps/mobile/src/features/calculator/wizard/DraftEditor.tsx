@@ -1,0 +1,105 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useStore } from "zustand";
+
+import { type Action, Button } from "@/components/Button";
+import { Figure } from "@/components/Figure";
+import { Grid } from "@/components/Grid";
+import { ScrollBody } from "@/components/Screen";
+import { StepHeading, Wizard } from "@/components/Wizard";
+import type { ReferenceData } from "@/features/catalogue/catalogue";
+import type { Subject } from "@/features/catalogue/types";
+import { useFormatters } from "@/i18n/formatters";
+
+import { DiplomaStep } from "./DiplomaStep";
+import { STEPS } from "./draft";
+import type { DraftStore } from "./draft-store";
+import { ReviewStep } from "./ReviewStep";
+import { ScoreTypePicker } from "./ScoreTypePicker";
+import {
+  isStepValid,
+  listActiveSteps,
+  listAskedSubjects,
+  listStepSubjects,
+  sumDraftNets,
+} from "./steps";
+import { SubjectCard } from "./SubjectCard";
+
+interface DraftEditorProps {
+  referenceData: ReferenceData;
+  draftStore: DraftStore;
+  /** Shown on the step where the draft opened. */
+  notice: ReactNode;
+  onSubmit: () => void;
+  onClose: () => void;
+}
+
+export function DraftEditor({
+  referenceData,
+  draftStore,
+  notice,
+  onSubmit,
+  onClose,
+}: DraftEditorProps) {
+  const { t } = useTranslation();
+  const step = useStore(draftStore, (draft) => draft.step);
+  const scoreTypes = useStore(draftStore, (draft) => draft.scoreTypes);
+  const askedSubjects = listAskedSubjects(referenceData, scoreTypes);
+  const stepSubjects = listStepSubjects(step, askedSubjects);
+  const activeSteps = listActiveSteps(askedSubjects);
+  const previousStep = activeSteps[activeSteps.indexOf(step) - 1];
+  const nextStep = activeSteps[activeSteps.indexOf(step) + 1];
+
+  return (
+    <Wizard
+      stepNumber={STEPS.indexOf(step) + 1}
+      stepCount={STEPS.length}
+      onClose={onClose}
+      onBack={previousStep && (() => draftStore.setState({ step: previousStep }))}
+      summary={
+        stepSubjects.length > 0 && <TotalNet draftStore={draftStore} subjects={stepSubjects} />
+      }
+      primaryButton={
+        <AdvanceButton
+          draftStore={draftStore}
+          subjects={askedSubjects}
+          label={nextStep ? t("common.next") : t("calculator.wizard.calculate")}
+          onPress={nextStep ? () => draftStore.setState({ step: nextStep }) : onSubmit}
+        />
+      }
+    >
+      <ScrollBody key={step}>
+        <StepHeading
+          title={t(`calculator.wizard.step.${step}.title`)}
+          description={t(`calculator.wizard.step.${step}.description`)}
+        />
+        {step === draftStore.getInitialState().step && notice}
+        {step === "TYT" && <ScoreTypePicker draftStore={draftStore} />}
+        {step === "diploma" && <DiplomaStep draftStore={draftStore} />}
+        {step === "review" && <ReviewStep draftStore={draftStore} subjects={askedSubjects} />}
+        <Grid>
+          {stepSubjects.map((subject) => (
+            <SubjectCard key={subject.code} subject={subject} draftStore={draftStore} />
+          ))}
+        </Grid>
+      </ScrollBody>
+    </Wizard>
+  );
+}
+
+interface FooterPartProps {
+  draftStore: DraftStore;
+  subjects: Subject[];
+}
+
+function TotalNet({ draftStore, subjects }: FooterPartProps) {
+  const { t } = useTranslation();
+  const { formatDecimal } = useFormatters();
+  const totalNet = useStore(draftStore, (draft) => sumDraftNets(draft, subjects));
+  return <Figure label={t("calculator.totalNet")} value={formatDecimal(totalNet)} />;
+}
+
+function AdvanceButton({ draftStore, subjects, ...action }: FooterPartProps & Action) {
+  const isValid = useStore(draftStore, (draft) => isStepValid(draft, subjects));
+  return <Button fill isDisabled={!isValid} {...action} />;
+}
