@@ -1,3 +1,125 @@
 import type { lists as english } from "../en/lists";
 
-export const lists: typeof english = {};
+export const lists: typeof english = {
+  title: "Listelerim",
+  create: "Yeni liste",
+  name: "Liste adı",
+  defaultName: "Listem {{number}}",
+  entryCount: "{{entryCount}}/{{maxCount}} tercih",
+  emptyTitle: "Henüz listen yok",
+  emptyMessage: "Robot sırana uygun programlar önersin ya da boş bir listeyle başla.",
+  openRobot: "Robotla oluştur",
+  orderWarning_one:
+    "{{positions}}. tercihin riskli ve güvenli olan {{safePosition}}. tercihin altında. Daha çok istiyorsan yukarı taşı.",
+  orderWarning_other:
+    "{{positions}} numaralı tercihlerin riskli ve güvenli olan {{safePosition}}. tercihin altında. Daha çok istiyorsan yukarı taşı.",
+  error: {
+    name: "1 ile {{maxLength}} karakter arasında bir ad gir.",
+    alreadyAdded: "Bu listede zaten var.",
+    listFull: "Bir listede en fazla {{maxCount}} tercih olabilir. Önce yer aç.",
+  },
+  add: {
+    title: "Listeye ekle",
+    added: "“{{name}}” listesine eklendi",
+    alreadyAdded: "Ekli",
+    listFull: "Yer yok",
+    firstList: "Eklemek için ilk listeni oluştur.",
+  },
+  editor: {
+    add: "Ekle",
+    addTitle: "Program ekle",
+    done: "Bitti ({{entryCount}}/{{maxCount}})",
+    showCodes: "Kodları göster",
+    emptyTitle: "Bu liste boş",
+    emptyMessage: "Bir bölüm ara ve istediğin programları ekle.",
+  },
+  entry: {
+    title: "{{position}}. tercih",
+    hint: "Taşı, aç ya da çıkar",
+    drag: "{{position}}. tercihi sürükle",
+    moveTo: "Şu sıraya taşı",
+    details: "Program ayrıntıları",
+    remove: "Listeden çıkar",
+    removed: "Listeden çıkarıldı",
+    useNewCode: "Yeni kodunu kullan: {{code}}",
+  },
+  menu: {
+    title: "Liste seçenekleri",
+    rename: "Yeniden adlandır",
+    duplicate: "Kopyasını oluştur",
+    delete: "Listeyi sil",
+    deleteTitle: "Liste silinsin mi?",
+    deleteMessage: "“{{name}}” kalıcı olarak silinecek.",
+  },
+  ranks: {
+    edit: "Sıralamaları düzenle",
+    description:
+      "Her tercih kendi puan türündeki sıralamayla değerlendirilir. Boş bıraktığın türde resmî sıralaman ya da son tahminin kullanılır.",
+    needed: "Bazı tercihlerin puan türünde sıralaman yok.",
+    officialOffer: "Bu liste henüz resmî sıralamalarını kullanmıyor.",
+    useOfficial: "Resmî sıralamaya geç",
+  },
+  check: {
+    title: "Liste kontrolü",
+    needsCatalogue: "Risk ve şanslar puan verileri inince görünür.",
+    placed: "Bu sırayla {{year}} yılında {{position}}. tercihine yerleşirdin.",
+    notPlaced: "Bu listeyle {{year}} yılında yerleşemezdin.",
+    pastYears: "Nereye yerleşirdin?",
+    pastYearsHint:
+      "Aynı sıralama ve aynı tercih sırasıyla. Tabanlar çoğunlukla birlikte değişir; benzer tercihler ayrı ayrı şans sayılmaz.",
+    noPlacement: "Yerleşemezdin",
+    noWarnings: "Uyarılacak bir durum bulmadık.",
+    warning: {
+      noLikelyEntry:
+        "Yerleşme şansı yüksek bir tercihin yok. Okumak isteyeceğin güvenli bir program ekle.",
+      ineligible: "Başarı sırası koşulunu karşılamadığın tercihler: {{positions}}.",
+      discontinued: "Bu kodla artık açık olmayan tercihler: {{positions}}.",
+      rankNeeded: "Sıralaman olmadığı için değerlendirilemeyenler: {{positions}}.",
+      restricted: "Yalnızca belirli adaylara açık, koşulunu kontrol et: {{positions}}.",
+      feePaying: "Ücret ödeyeceğin tercihler: {{positions}}.",
+      feeUnknown: "Ücreti için kılavuza bakman gerekenler: {{positions}}.",
+    },
+  },
+  share: {
+    action: "Paylaş",
+    dataYear: "Veri yılı: {{year}}",
+    disclaimer: "Sıram ile hazırlandı. Resmî değildir; kodları ÖSYM kılavuzundan kontrol et.",
+    failed: "Liste paylaşılamadı. Tekrar dene.",
+  },
+  paste: {
+    placeholder: "Buraya yapıştır",
+    fromClipboard: "Panodan yapıştır",
+    emptyClipboard: "Yapıştırılacak metin yok. Önce kopyala.",
+    noCodes: "Bu metinde dokuz haneli program kodu yok.",
+    tooLong: "Bu metin çok uzun. En fazla {{maxLength, number}} karakter yapıştır.",
+  },
+  import: {
+    title: "Liste içe aktar",
+    summary: "Seninle paylaşılan kodları yapıştır",
+    text: "Program kodlarını içeren metin",
+    hint: "Dokuz haneli kodlar içeren her metin olur: Sıram'dan paylaşılan bir liste ya da rehber öğretmeninin mesajı.",
+    found_one: "{{count}} program bulundu",
+    found_other: "{{count}} program bulundu",
+    unknown: "Katalogda olmadığı için alınmayacak: {{codes}}",
+    duplicate: "Tekrarlandığı için bir kez alınacak: {{codes}}",
+    surplus: "24 tercihi aştığı için alınmayacak: {{codes}}",
+  },
+  save: "Listeyi kaydet",
+  ais: {
+    title: "AİS için kodların",
+    progress: "{{checkedCount}}/{{entryCount}} girildi",
+    instructions: "Koda dokunup kopyala, AİS'e gir, sonra işaretle.",
+    disclaimer:
+      "Sıram ÖSYM'ye hiçbir şey göndermez, şifreni de asla sormaz. Tercihlerini AİS'te kendin girip onaylamalısın.",
+    entered: "{{position}}. tercih girildi",
+    verify: "AİS ile karşılaştır",
+    verifyHint:
+      "AİS'teki tercih özetini kopyalayıp buraya yapıştır. Yalnızca kodlar okunur, hiçbir şey kaydedilmez.",
+    summary: "AİS tercih özetin",
+    matchTitle: "Hepsi doğru",
+    matchMessage: "Aynı kodlar, aynı sırada. AİS'te onaylamayı unutma.",
+    missing: "AİS'te eksik: {{code}} ({{listPosition}}. tercihin)",
+    extra: "Listende yok: {{code}} (AİS'te {{aisPosition}}. sırada)",
+    misplaced: "Sırası farklı: {{code}} AİS'te {{aisPosition}}., listende {{listPosition}}. sırada",
+  },
+};

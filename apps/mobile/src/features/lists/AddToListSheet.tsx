@@ -1,0 +1,93 @@
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { Badge } from "@/components/Badge";
+import { Button } from "@/components/Button";
+import { PressableCard } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { LabelRow } from "@/components/LabelRow";
+import { Sheet } from "@/components/Sheet";
+import { showToast } from "@/lib/toast";
+
+import { addToList } from "./list-commands";
+import { getAdditionError } from "./list-edits";
+import { type ListContent, listStore } from "./list-store";
+import { NewListDialog } from "./NewListDialog";
+import { MAX_ENTRY_COUNT } from "./preference-list";
+
+interface AddToListSheetProps {
+  /** An existing list takes its entries; a new list takes all of it. */
+  content: ListContent;
+  onAdded?: (listId: string) => void;
+  onClose: () => void;
+}
+
+export function AddToListSheet({ content, onAdded, onClose }: AddToListSheetProps) {
+  const { t } = useTranslation();
+  const lists = listStore.useRecords();
+  const [isNaming, setIsNaming] = useState(false);
+
+  function finishAdding(listId: string) {
+    showToast({
+      tone: "success",
+      message: t("lists.add.added", { name: listStore.findRecord(listId)?.name }),
+    });
+    onClose();
+    onAdded?.(listId);
+  }
+
+  return (
+    <>
+      <Sheet title={t("lists.add.title")} onClose={onClose}>
+        {lists.length === 0 && (
+          <LabelRow
+            icon="list"
+            accent="green"
+            title={t("lists.emptyTitle")}
+            description={t("lists.add.firstList")}
+          />
+        )}
+        {lists.map((list) => {
+          const error = getAdditionError(list, content.entries);
+          return (
+            <PressableCard
+              key={list.id}
+              onPress={() => {
+                if (addToList(list.id, content.entries)) finishAdding(list.id);
+              }}
+            >
+              <LabelRow
+                icon="list"
+                accent={error ? "grey" : "green"}
+                title={list.name}
+                description={t("lists.entryCount", {
+                  entryCount: list.entries.length,
+                  maxCount: MAX_ENTRY_COUNT,
+                })}
+              >
+                {error ? (
+                  <Badge label={t(`lists.add.${error}`)} />
+                ) : (
+                  <Icon name="add-circle" size={28} color="blue" />
+                )}
+              </LabelRow>
+            </PressableCard>
+          );
+        })}
+        <Button
+          variant={lists.length > 0 ? "secondary" : "primary"}
+          icon="add"
+          label={t("lists.create")}
+          onPress={() => setIsNaming(true)}
+        />
+      </Sheet>
+      {isNaming && (
+        <NewListDialog
+          content={content}
+          onCreated={finishAdding}
+          onClose={() => setIsNaming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useTranslation } from "react-i18next";
+
+import { PressableCard } from "@/components/Card";
+import { Icon } from "@/components/Icon";
+import { LabelRow } from "@/components/LabelRow";
+import { BandMix } from "@/features/admission/BandMix";
+import { ScoreTypeBadge } from "@/features/catalogue/ScoreTypeBadge";
+import { useFormatters } from "@/i18n/formatters";
+import { joinDetails } from "@/lib/text";
+
+import { countBands } from "./list-review";
+import { MAX_ENTRY_COUNT, type PreferenceList } from "./preference-list";
+import { useAssessedEntries } from "./use-assessed-entries";
+
+interface ListCardProps {
+  list: PreferenceList;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+export function ListCard({ list, isSelected, onPress }: ListCardProps) {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const bandCounts = countBands(useAssessedEntries(list) ?? []);
+  const entryCount = t("lists.entryCount", {
+    entryCount: list.entries.length,
+    maxCount: MAX_ENTRY_COUNT,
+  });
+  return (
+    <PressableCard isSelected={isSelected} onPress={onPress}>
+      <LabelRow
+        icon="list"
+        accent="green"
+        title={list.name}
+        description={joinDetails([entryCount, formatShortDate(list.updatedAt)])}
+      >
+        {list.sourceScoreType && <ScoreTypeBadge scoreType={list.sourceScoreType} />}
+        <Icon name="chevron-forward" />
+      </LabelRow>
+      <BandMix bandCounts={bandCounts} total={MAX_ENTRY_COUNT} />
+    </PressableCard>
+  );
+}
