@@ -1,0 +1,62 @@
+import {
+  assessProgramme,
+  isLikely,
+  RISK_BANDS,
+  type RiskBand,
+} from "@/features/admission/assessment";
+import type { Catalogue } from "@/features/catalogue/catalogue";
+import type { Programme, ScoreType } from "@/features/catalogue/types";
+import {
+  filterProgrammes,
+  type ProgrammeFilters,
+} from "@/features/explore/filters/programme-filters";
+import type { Strategy } from "@/features/lists/preference-list";
+
+import { applyDefaultExclusions } from "./robot-filters";
+import { type RankedProgramme, spreadPicks } from "./spread-picks";
+import { STRATEGY_RULES } from "./strategies";
+
+export interface RobotQuery {
+  scoreType: ScoreType;
+  rank: number;
+  strategy: Strategy;
+  filters: ProgrammeFilters;
+}
+
+export interface BandSuggestions {
+  band: RiskBand;
+  /** The suggestions, ordered by cut-off, with unfilled programmes last. */
+  picks: Programme[];
+  /** Every programme that could have been suggested in this band, in no particular order. */
+  matches: Programme[];
+}
+
+/** One group for each band that the strategy draws on, riskiest first. */
+export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): BandSuggestions[] {
+  const { bandCounts, minSafeProbability, allowsUnfilled } = STRATEGY_RULES[query.strategy];
+  const programmes = filterProgrammes(
+    catalogue,
+    catalogue.programmesByScoreType.get(query.scoreType) ?? [],
+    applyDefaultExclusions(query.filters),
+  );
+
+  const rankedByBand: Record<RiskBand, RankedProgramme[]> = { risky: [], balanced: [], safe: [] };
+  const unfilledProgrammes: Programme[] = [];
+  for (const programme of programmes) {
+    const assessment = assessProgramme(programme, query.rank);
+    if (assessment.status === "unfilled") unfilledProgrammes.push(programme);
+    if (assessment.status !== "ranked") continue;
+    if (assessment.band === "safe" && !isLikely(assessment, minSafeProbability)) continue;
+    rankedByBand[assessment.band].push({ programme, riskRatio: assessment.riskRatio });
+  }
+
+  return RISK_BANDS.filter((band) => bandCounts[band] > 0).map((band) => {
+    const fallbacks = band === "safe" && allowsUnfilled ? unfilledProgrammes : [];
+    const pickCount = bandCounts[band];
+    return {
+      band,
+      picks: spreadPicks(rankedByBand[band], pickCount).concat(fallbacks).slice(0, pickCount),
+      matches: rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
+    };
+  });
+}
