@@ -1,6 +1,11 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 
+import { dismissConfirmation } from "@/lib/confirmation";
+import { hideToast } from "@/lib/toast";
+
+import { resetDevice } from "./device";
+
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
@@ -33,5 +38,8 @@ configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(async () => {
   jest.clearAllMocks();
+  resetDevice();
+  hideToast();
+  dismissConfirmation();
   await AsyncStorage.clear();
 });

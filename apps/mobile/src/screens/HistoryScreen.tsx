@@ -1,0 +1,68 @@
+import { useTranslation } from "react-i18next";
+
+import { EmptyState } from "@/components/EmptyState";
+import { IconButton } from "@/components/IconButton";
+import { Screen, ScrollBody } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { SplitView } from "@/components/SplitView";
+import { calculationStore } from "@/features/calculator/calculation-store";
+import { HistoryList } from "@/features/calculator/history/HistoryList";
+import { TrendCard } from "@/features/calculator/history/TrendCard";
+import { ReferenceDataGate } from "@/features/catalogue/CatalogueGate";
+import type { TabScreenProps } from "@/navigation/routes";
+
+import { ResultsPane } from "./panes/ResultsPane";
+import { usePaneSelection } from "./panes/use-pane-selection";
+
+export function HistoryScreen({ navigation }: TabScreenProps<"History">) {
+  const { t } = useTranslation();
+  const calculations = calculationStore.useRecords();
+  const { selectedRecord, openRecord } = usePaneSelection(calculations, (calculationId) =>
+    navigation.navigate("Results", { calculationId }),
+  );
+  const createAction = {
+    label: t("calculator.history.create"),
+    onPress: () => navigation.navigate("Calculator"),
+  };
+
+  if (calculations.length === 0) {
+    return (
+      <Screen header={<ScreenHeader title={t("common.tabs.History")} />}>
+        <ReferenceDataGate>
+          {() => (
+            <ScrollBody>
+              <EmptyState
+                title={t("calculator.history.emptyTitle")}
+                message={t("calculator.history.emptyMessage")}
+                action={{ ...createAction, icon: "calculator" }}
+              />
+            </ScrollBody>
+          )}
+        </ReferenceDataGate>
+      </Screen>
+    );
+  }
+
+  return (
+    <SplitView
+      detail={
+        selectedRecord && <ResultsPane key={selectedRecord.id} calculation={selectedRecord} />
+      }
+    >
+      <Screen
+        header={
+          <ScreenHeader title={t("common.tabs.History")}>
+            <IconButton icon="add-circle" color="blue" {...createAction} />
+          </ScreenHeader>
+        }
+      >
+        <HistoryList
+          calculations={calculations}
+          selectedId={selectedRecord?.id}
+          header={<TrendCard calculations={calculations} />}
+          onOpen={openRecord}
+        />
+      </Screen>
+    </SplitView>
+  );
+}

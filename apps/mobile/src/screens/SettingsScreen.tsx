@@ -1,0 +1,32 @@
+import { useTranslation } from "react-i18next";
+
+import { Grid } from "@/components/Grid";
+import { Screen, ScrollBody } from "@/components/Screen";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import { Column } from "@/components/Stack";
+import { AboutFooter } from "@/features/settings/AboutFooter";
+import { AppearanceCard } from "@/features/settings/AppearanceCard";
+import { CatalogueCard } from "@/features/settings/CatalogueCard";
+import { DeleteDataCard } from "@/features/settings/DeleteDataCard";
+import { InformationCards } from "@/features/settings/InformationCards";
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={t("common.tabs.Settings")} />}>
+      <ScrollBody>
+        <Grid>
+          <Column gap="md">
+            <AppearanceCard />
+            <CatalogueCard />
+          </Column>
+          <Column gap="md">
+            <InformationCards />
+            <DeleteDataCard />
+          </Column>
+        </Grid>
+        <AboutFooter />
+      </ScrollBody>
+    </Screen>
+  );
+}
