@@ -23,9 +23,8 @@ func PredictCutoffs(c *catalogue.Catalogue) map[string]catalogue.Forecast {
 	dataYear := c.ExamConfig.DataYear
 
 	examples := buildExamples(c.Programmes, dataYear)
-	historyModel, isHistoryFitted := fitModel(examples, selectHistoryRegressors)
-	quotaModel, isQuotaFitted := fitModel(examples, selectQuotaRegressors)
-	if !isHistoryFitted || !isQuotaFitted {
+	historyModel, quotaModel := &model{}, &model{usesTargetQuotas: true}
+	if !historyModel.fitCoefficients(examples) || !quotaModel.fitCoefficients(examples) {
 		return forecasts
 	}
 

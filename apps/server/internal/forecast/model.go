@@ -28,38 +28,41 @@ const (
 // model is a logistic distribution of the yearly change of ln(cut-off rank). Its location and the
 // logarithm of its scale are linear in their regressors.
 type model struct {
-	selectChangeRegressors regressorSelector
-	changeCoefficients     []float64
-	scaleCoefficients      []float64
+	usesTargetQuotas   bool
+	changeCoefficients []float64
+	scaleCoefficients  []float64
 }
 
-// regressorSelector returns one row of a design matrix. The leading 1 is the intercept.
-type regressorSelector func(features) []float64
-
-func selectHistoryRegressors(f features) []float64 {
-	return []float64{1, f.groupChange, f.excessChange, math.Log(f.rank), encodeFlag(isPaid(f.programme))}
+// selectChangeRegressors returns one row of a design matrix. The leading 1 is the intercept.
+func (m *model) selectChangeRegressors(f features) []float64 {
+	paidFlag := encodeFlag(isPaid(f.programme))
+	regressors := []float64{1, f.groupChange, f.excessChange, math.Log(f.rank), paidFlag}
+	if m.usesTargetQuotas {
+		regressors = append(regressors, f.quotaChange, f.quotaChange*paidFlag, f.groupQuotaChange)
+	}
+	return regressors
 }
 
-func selectQuotaRegressors(f features) []float64 {
-	paidQuotaChange := f.quotaChange * encodeFlag(isPaid(f.programme))
-	return append(selectHistoryRegressors(f), f.quotaChange, paidQuotaChange, f.groupQuotaChange)
-}
-
-func selectScaleRegressors(f features) []float64 {
-	return []float64{
+func (m *model) selectScaleRegressors(f features) []float64 {
+	regressors := []float64{
 		1,
+		math.Abs(f.groupChange),
 		math.Abs(f.excessChange),
 		math.Log(f.rank),
 		1 / math.Sqrt(f.quota),
 		encodeFlag(isPaid(f.programme)),
 		encodeFlag(f.programme.ScoreType == catalogue.ScoreTypeSOZ),
 	}
+	if m.usesTargetQuotas {
+		regressors = append(regressors, math.Abs(f.groupQuotaChange))
+	}
+	return regressors
 }
 
-// fitModel returns false when examples cannot determine the coefficients.
-func fitModel(examples []example, selectChangeRegressors regressorSelector) (model, bool) {
+// fitCoefficients returns false when examples cannot determine the coefficients.
+func (m *model) fitCoefficients(examples []example) bool {
 	if len(examples) < minExampleCount {
-		return model{}, false
+		return false
 	}
 	changes := make([]float64, len(examples))
 	weights := make([]float64, len(examples))
@@ -67,33 +70,31 @@ func fitModel(examples []example, selectChangeRegressors regressorSelector) (mod
 		changes[index], weights[index] = e.change, e.weight
 	}
 
-	changeDesign := buildDesignMatrix(examples, selectChangeRegressors)
-	changeCoefficients, err := fitHuber(changeDesign, changes, weights)
-	if err != nil {
-		return model{}, false
+	var err error
+	changeDesign := buildDesignMatrix(examples, m.selectChangeRegressors)
+	if m.changeCoefficients, err = fitHuber(changeDesign, changes, weights); err != nil {
+		return false
 	}
 
 	logDeviations := make([]float64, len(examples))
-	for index, residual := range calculateResiduals(changeDesign, changes, changeCoefficients) {
+	for index, residual := range calculateResiduals(changeDesign, changes, m.changeCoefficients) {
 		logDeviations[index] = math.Log(math.Abs(residual) + residualOffset)
 	}
-	scaleCoefficients, err := fitRidge(buildDesignMatrix(examples, selectScaleRegressors), logDeviations, weights)
-	if err != nil {
-		return model{}, false
-	}
-	return model{selectChangeRegressors, changeCoefficients, scaleCoefficients}, true
+	scaleDesign := buildDesignMatrix(examples, m.selectScaleRegressors)
+	m.scaleCoefficients, err = fitRidge(scaleDesign, logDeviations, weights)
+	return err == nil
 }
 
-func (m model) predictChange(f features) float64 {
+func (m *model) predictChange(f features) float64 {
 	return clampMagnitude(floats.Dot(m.changeCoefficients, m.selectChangeRegressors(f)), maxPredictedChange)
 }
 
-func (m model) predictScale(f features) float64 {
-	scale := scalePerGeometricMean * math.Exp(floats.Dot(m.scaleCoefficients, selectScaleRegressors(f)))
+func (m *model) predictScale(f features) float64 {
+	scale := scalePerGeometricMean * math.Exp(floats.Dot(m.scaleCoefficients, m.selectScaleRegressors(f)))
 	return min(max(scale, minLogisticScale), maxLogisticScale)
 }
 
-func buildDesignMatrix(examples []example, selectRegressors regressorSelector) *mat.Dense {
+func buildDesignMatrix(examples []example, selectRegressors func(features) []float64) *mat.Dense {
 	var values []float64
 	for _, e := range examples {
 		values = append(values, selectRegressors(e.features)...)
