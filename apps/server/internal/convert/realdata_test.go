@@ -43,6 +43,7 @@ func TestRealWorkbooksReproduceRealCatalogue(t *testing.T) {
 	require.NoError(t, err)
 	actual, err := csvfile.ReadCatalogue(options.OutputDirectory)
 	require.NoError(t, err)
+	// require.Len would print every programme.
 	require.Zero(t, len(actual.Programmes)-len(expected.Programmes), "difference of the programme counts")
 	actualByCode := map[string]catalogue.Programme{}
 	for _, programme := range actual.Programmes {

@@ -19,5 +19,5 @@ func unescapeFormula(text string) string {
 
 func isFormula(text string) bool {
 	text = strings.TrimLeft(text, "'")
-	return text != "" && strings.Contains("=+-@", text[:1])
+	return text != "" && strings.ContainsAny(text[:1], "=+-@")
 }
