@@ -101,7 +101,16 @@ components:
     CatalogueDocument:
       type: object
       required:
-        [universities, departments, programmes, conditions, subjects, coefficients, rankTables, examConfig]
+        [
+          universities,
+          departments,
+          programmes,
+          conditions,
+          subjects,
+          coefficients,
+          rankTables,
+          examConfig,
+        ]
       properties:
         universities:
           type: array
@@ -180,7 +189,18 @@ components:
     Programme:
       type: object
       required:
-        [code, universityCode, name, faculty, scoreType, tuition, history, department, city, educationType]
+        [
+          code,
+          universityCode,
+          name,
+          faculty,
+          scoreType,
+          tuition,
+          history,
+          department,
+          city,
+          educationType,
+        ]
       properties:
         code: { type: string }
         universityCode: { type: string }
@@ -200,7 +220,8 @@ components:
         educationType: { $ref: "#/components/schemas/EducationType" }
         language: { type: string, description: "In Turkish, as ÖSYM writes it." }
         durationYears: { type: integer }
-        minRankRequirement: { type: integer, description: The worst rank that may list the programme. }
+        minRankRequirement:
+          { type: integer, description: The worst rank that may list the programme. }
         restrictions: { type: array, items: { $ref: "#/components/schemas/Restriction" } }
         conditionCodes: { type: array, items: { type: string } }
         previousCode: { type: string, description: The code before ÖSYM renumbered the programme. }
@@ -216,7 +237,8 @@ components:
           format: double
           nullable: true
           description: Without `minRank` this is the last admitted score, not a cut-off.
-        minRank: { type: integer, nullable: true, description: Null when the programme did not fill. }
+        minRank:
+          { type: integer, nullable: true, description: Null when the programme did not fill. }
         quota: { type: integer, nullable: true }
         filled: { type: integer, nullable: true, description: May exceed `quota`. }
         isRankEstimated:
