@@ -1,13 +1,15 @@
-import { groupBy } from "@/lib/arrays";
-
+import { mapBatches } from "./batches";
 import type {
   CatalogueDocument,
   Department,
+  DocumentHeader,
   Programme,
   ProgrammeYear,
   ScoreType,
   University,
 } from "./types";
+
+const INDEX_BATCH_SIZE = 2_000;
 
 /** The small part of the catalogue, which is ready before the programmes are decoded. */
 export interface ReferenceData extends Omit<CatalogueDocument, "programmes" | "conditions"> {
@@ -27,32 +29,53 @@ export interface Catalogue extends ReferenceData {
   conditionTextsByCode: ReadonlyMap<string, string>;
 }
 
-function indexBy<Item>(
-  items: readonly Item[],
-  getKey: (item: Item) => string | undefined,
-): Map<string, Item> {
-  const itemsByKey = new Map<string, Item>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (key !== undefined) itemsByKey.set(key, item);
-  }
-  return itemsByKey;
+function appendToGroup<Key>(groups: Map<Key, Programme[]>, key: Key, programme: Programme): void {
+  const group = groups.get(key);
+  if (group) group.push(programme);
+  else groups.set(key, [programme]);
 }
 
-export function indexCatalogue({ conditions, ...document }: CatalogueDocument): Catalogue {
-  const { programmes, universities, departments } = document;
-  return {
-    ...document,
-    programmeCount: programmes.length,
-    programmesByCode: indexBy(programmes, (programme) => programme.code),
-    programmesByPreviousCode: indexBy(programmes, (programme) => programme.previousCode),
-    programmesByDepartment: groupBy(programmes, (programme) => programme.department),
-    programmesByUniversity: groupBy(programmes, (programme) => programme.universityCode),
-    programmesByScoreType: groupBy(programmes, (programme) => programme.scoreType),
-    universitiesByCode: indexBy(universities, (university) => university.code),
-    departmentsByName: indexBy(departments, (department) => department.name),
+/** `catalogue` grows with each `addProgramme`, so a caller can spread indexing over many tasks. */
+export function createCatalogueBuilder({ conditions, ...header }: DocumentHeader) {
+  const programmes: Programme[] = [];
+  const catalogue = {
+    ...header,
+    programmes,
+    programmeCount: 0,
+    programmesByCode: new Map<string, Programme>(),
+    programmesByPreviousCode: new Map<string, Programme>(),
+    programmesByDepartment: new Map<string, Programme[]>(),
+    programmesByUniversity: new Map<string, Programme[]>(),
+    programmesByScoreType: new Map<ScoreType, Programme[]>(),
+    universitiesByCode: new Map(header.universities.map((entry) => [entry.code, entry])),
+    departmentsByName: new Map(header.departments.map((entry) => [entry.name, entry])),
     conditionTextsByCode: new Map(conditions.map(({ code, text }) => [code, text])),
   };
+
+  function addProgramme(programme: Programme): void {
+    const { code, previousCode, department, universityCode, scoreType } = programme;
+    programmes.push(programme);
+    catalogue.programmeCount += 1;
+    catalogue.programmesByCode.set(code, programme);
+    if (previousCode) catalogue.programmesByPreviousCode.set(previousCode, programme);
+    appendToGroup(catalogue.programmesByDepartment, department, programme);
+    appendToGroup(catalogue.programmesByUniversity, universityCode, programme);
+    appendToGroup(catalogue.programmesByScoreType, scoreType, programme);
+  }
+
+  return { catalogue, addProgramme };
+}
+
+export function indexCatalogue(document: CatalogueDocument): Catalogue {
+  const { catalogue, addProgramme } = createCatalogueBuilder(document);
+  document.programmes.forEach(addProgramme);
+  return catalogue;
+}
+
+export async function indexCatalogueInBatches(document: CatalogueDocument): Promise<Catalogue> {
+  const { catalogue, addProgramme } = createCatalogueBuilder(document);
+  await mapBatches(document.programmes, INDEX_BATCH_SIZE, (batch) => batch.forEach(addProgramme));
+  return catalogue;
 }
 
 /** Validation guarantees a university for every programme of the same catalogue. */

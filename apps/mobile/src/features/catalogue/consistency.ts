@@ -1,6 +1,4 @@
-import { type CatalogueDocument, type Programme, type RankTable, SCORE_TYPES } from "./types";
-
-type DocumentHeader = Omit<CatalogueDocument, "programmes">;
+import { type DocumentHeader, type Programme, type RankTable, SCORE_TYPES } from "./types";
 
 function assertKnown(field: string, value: string, knownValues: ReadonlySet<string>): void {
   if (!knownValues.has(value)) throw new Error(`${field} "${value}" is not in the document`);

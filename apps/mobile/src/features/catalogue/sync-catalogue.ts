@@ -1,6 +1,6 @@
 import { type CacheStorage, removeCacheKeys } from "./cache/cache-storage";
 import { saveCatalogueCache, saveLastSyncAt } from "./cache/catalogue-cache";
-import { type Catalogue, indexCatalogue } from "./catalogue";
+import { type Catalogue, indexCatalogueInBatches } from "./catalogue";
 import type { CatalogueApi } from "./catalogue-api";
 import { isNewerVersion } from "./catalogue-version";
 
@@ -34,12 +34,13 @@ export async function syncCatalogue(
   if (document?.examConfig.catalogueVersion !== catalogueVersion)
     return { outcome: "downloadFailed" };
 
+  const catalogue = await indexCatalogueInBatches(document);
   try {
     // An unreadable cache would only take up the space that its replacement needs.
     if (!cachedVersion) await removeCacheKeys(storage);
     await saveCatalogueCache(storage, document, lastSyncAt);
   } catch {
-    return { outcome: "storageFailed", catalogue: indexCatalogue(document) };
+    return { outcome: "storageFailed", catalogue };
   }
-  return { outcome: "updated", catalogue: indexCatalogue(document), lastSyncAt };
+  return { outcome: "updated", catalogue, lastSyncAt };
 }

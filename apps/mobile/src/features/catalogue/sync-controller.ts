@@ -4,7 +4,7 @@ import type { StoreApi } from "zustand";
 import { showToast } from "@/lib/toast";
 
 import { type CacheStorage, removeUnreferencedChunks } from "./cache/cache-storage";
-import { loadCatalogueCache } from "./cache/catalogue-cache";
+import { decodeHistories, loadCatalogueCache } from "./cache/catalogue-cache";
 import type { CatalogueApi } from "./catalogue-api";
 import { type CatalogueState, getStateChanges } from "./catalogue-state";
 import { syncCatalogue } from "./sync-catalogue";
@@ -62,11 +62,13 @@ export class SyncController {
         this.setState({ referenceData, lastSyncAt }),
       );
       if (catalogue) {
-        this.setState({ catalogue, cachedVersion: catalogue.examConfig.catalogueVersion });
+        this.setState({ catalogue });
+        await decodeHistories(catalogue);
+        this.setState({ cachedVersion: catalogue.examConfig.catalogueVersion });
       }
     } catch {
       // An unreadable cache counts as none, so the sync that follows downloads a new one.
-      this.setState({ referenceData: null, lastSyncAt: null });
+      this.setState({ referenceData: null, catalogue: null, lastSyncAt: null });
     }
     await removeUnreferencedChunks(this.storage);
   }

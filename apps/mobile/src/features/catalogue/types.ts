@@ -22,6 +22,8 @@ export type University = Schemas["University"];
 export type UniversityKind = Schemas["UniversityKind"];
 export type VersionInfo = Schemas["VersionInfo"];
 
+export type DocumentHeader = Omit<CatalogueDocument, "programmes">;
+
 // The value lists are in display order.
 export const SCORE_TYPES: readonly ScoreType[] = ["SAY", "EA", "SOZ", "DIL", "TYT"];
 

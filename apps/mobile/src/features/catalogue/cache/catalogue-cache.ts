@@ -1,6 +1,6 @@
 import { mapBatches } from "../batches";
-import { type Catalogue, indexCatalogue, type ReferenceData } from "../catalogue";
-import type { CatalogueDocument, Condition, Programme } from "../types";
+import { type Catalogue, createCatalogueBuilder, type ReferenceData } from "../catalogue";
+import type { CatalogueDocument, Condition } from "../types";
 import {
   type CacheStorage,
   readPointer,
@@ -35,12 +35,19 @@ export async function loadCatalogueCache(
 
   const conditions = await readSection<Condition[]>(storage, pointer.conditions);
   const dictionaries = await readSection<Dictionaries>(storage, pointer.dictionaries);
-  const programmes: Programme[] = [];
+  const { catalogue, addProgramme } = createCatalogueBuilder({ ...referenceData, conditions });
   for (const section of pointer.programmes) {
     const rows = await readSection<ProgrammeRow[]>(storage, section);
-    programmes.push(...rows.map((row) => decodeProgramme(row, dictionaries)));
+    for (const row of rows) addProgramme(decodeProgramme(row, dictionaries));
   }
-  return indexCatalogue({ ...referenceData, conditions, programmes });
+  return catalogue;
+}
+
+/** Decodes the lazy histories ahead of the robot, which reads thousands. Rejects on a corrupt one. */
+export async function decodeHistories({ programmes }: Catalogue): Promise<void> {
+  await mapBatches(programmes, PROGRAMMES_PER_SECTION, (batch) =>
+    batch.map(({ history }) => history),
+  );
 }
 
 async function writeSections(storage: CacheStorage, document: CatalogueDocument) {

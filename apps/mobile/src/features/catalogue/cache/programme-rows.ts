@@ -36,7 +36,7 @@ export type ProgrammeRow = [
   facultyIndex: number | null,
   attributesIndex: number,
   yearLabelsIndex: number,
-  historyValues: HistoryValues,
+  historyValuesJson: string,
   upcomingQuota: number | null,
   cutoffRank: number | null,
   logisticScale: number | null,
@@ -86,7 +86,9 @@ export function createProgrammeEncoder() {
       faculty === null ? null : internText(faculty),
       internAttributes(attributes),
       internYearLabels(history.map(({ year, isRankEstimated }) => ({ year, isRankEstimated }))),
-      history.flatMap((year) => [year.minScore, year.minRank, year.quota, year.filled]),
+      JSON.stringify(
+        history.flatMap((year) => [year.minScore, year.minRank, year.quota, year.filled]),
+      ),
       upcomingQuota ?? null,
       forecast?.cutoffRank ?? null,
       forecast?.logisticScale ?? null,
@@ -104,7 +106,8 @@ function getEntry<Value>(values: Value[], index: number): Value {
   return value;
 }
 
-function decodeHistory(yearLabels: YearLabel[], values: HistoryValues): ProgrammeYear[] {
+function decodeHistory(yearLabels: YearLabel[], valuesJson: string): ProgrammeYear[] {
+  const values: HistoryValues = JSON.parse(valuesJson);
   return yearLabels.map(({ year, isRankEstimated }, index) => {
     const offset = index * VALUES_PER_YEAR;
     return {
@@ -128,7 +131,7 @@ export function decodeProgramme(row: ProgrammeRow, dictionaries: Dictionaries): 
     facultyIndex,
     attributesIndex,
     yearLabelsIndex,
-    historyValues,
+    historyValuesJson,
     upcomingQuota,
     cutoffRank,
     logisticScale,
@@ -136,6 +139,8 @@ export function decodeProgramme(row: ProgrammeRow, dictionaries: Dictionaries): 
   ] = row;
   const { texts } = dictionaries;
   const attributes = getEntry(dictionaries.attributes, attributesIndex);
+  const yearLabels = getEntry(dictionaries.yearLabels, yearLabelsIndex);
+  let history: ProgrammeYear[] | undefined;
   // One literal gives every programme the same hidden class, which a spread would not.
   // `satisfies` fails the build when the API gains an optional field that is not restored here.
   return {
@@ -153,7 +158,10 @@ export function decodeProgramme(row: ProgrammeRow, dictionaries: Dictionaries): 
     minRankRequirement: attributes.minRankRequirement,
     restrictions: attributes.restrictions,
     conditionCodes: attributes.conditionCodes,
-    history: decodeHistory(getEntry(dictionaries.yearLabels, yearLabelsIndex), historyValues),
+    // Histories are a third of the decoding work and a search needs none, so they are lazy.
+    get history() {
+      return (history ??= decodeHistory(yearLabels, historyValuesJson));
+    },
     upcomingQuota: upcomingQuota ?? undefined,
     forecast:
       cutoffRank === null || logisticScale === null ? undefined : { cutoffRank, logisticScale },
