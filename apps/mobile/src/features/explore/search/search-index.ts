@@ -2,15 +2,16 @@ import type { Catalogue } from "@/features/catalogue/catalogue";
 import type { Department, Programme, University } from "@/features/catalogue/types";
 import { groupBy } from "@/lib/arrays";
 import { memoizeByObject } from "@/lib/memoize";
-import { normalizeSearchText } from "@/lib/turkish-text";
 
-import { buildWordIndex, type WordIndex } from "./word-index";
+import { removeStopWords } from "./search-query";
+import { buildWordIndex, tokenizeText, type WordIndex } from "./word-index";
 
 export interface SearchEntry {
   kind: "department" | "university" | "city";
   name: string;
-  /** The normalised name, English name and aliases. */
+  /** The normalised name, English name and aliases, without stop words. */
   phrases: string[];
+  words: string[];
   programmes: Programme[];
 }
 
@@ -31,7 +32,16 @@ function createEntry(
   names: string[],
   programmes: Programme[] = [],
 ): SearchEntry {
-  return { kind, name: names[0] ?? "", phrases: names.map(normalizeSearchText), programmes };
+  const wordLists = names.map(tokenizeText);
+  // A name's first two words are often typed as one: "ortadoğu", "okulöncesi".
+  const compoundWord = wordLists[0]?.slice(0, 2).join("") ?? "";
+  return {
+    kind,
+    name: names[0] ?? "",
+    phrases: wordLists.map((words) => removeStopWords(words).join(" ")),
+    words: [compoundWord].concat(...wordLists),
+    programmes,
+  };
 }
 
 /** Indexes about a thousand departments, universities and cities instead of every programme. */
@@ -48,7 +58,8 @@ export const getSearchIndex = memoizeByObject((catalogue: Catalogue): WordIndex<
     ...universities.map((university) =>
       createEntry(
         "university",
-        listUniversityNames(university),
+        // The short name makes "gazi" mean Gazi Üniversitesi before Gaziantep.
+        [...listUniversityNames(university), university.name.replace(" Üniversitesi", "")],
         programmesByUniversity.get(university.code),
       ),
     ),
@@ -58,6 +69,6 @@ export const getSearchIndex = memoizeByObject((catalogue: Catalogue): WordIndex<
   ];
   return buildWordIndex(
     entries.filter(({ programmes }) => programmes.length > 0),
-    ({ phrases }) => phrases.join(" ").split(" "),
+    ({ words }) => words,
   );
 });

@@ -58,7 +58,7 @@ function listTranspositions(token: string): string[] {
   );
 }
 
-function findByTypo<Item>(index: WordIndex<Item>, token: string): Posting<Item>[] {
+function findSimilarWords<Item>(index: WordIndex<Item>, token: string): Posting<Item>[] {
   if (token.length < MIN_TYPO_TOKEN_LENGTH) return [];
   // One edit leaves the first or the last letter intact.
   const sameStart = index.postingsByFirstLetter.get(token.charAt(0)) ?? [];
@@ -66,6 +66,9 @@ function findByTypo<Item>(index: WordIndex<Item>, token: string): Posting<Item>[
   const isOneEditAway = (text: string) =>
     Math.abs(text.length - token.length) <= 1 && distance(text, token) <= 1;
 
+  // Cities are known by their endings: Antep, Maraş, Urfa.
+  const longerWords = sameEnd.filter(({ word }) => word.endsWith(token));
+  if (longerWords.length > 0) return longerWords;
   const wholeWords = [...sameStart, ...sameEnd].filter(({ word }) => isOneEditAway(word));
   if (wholeWords.length > 0) return wholeWords;
   const unfinishedWords = sameStart.filter(
@@ -76,11 +79,18 @@ function findByTypo<Item>(index: WordIndex<Item>, token: string): Posting<Item>[
   return sameStart.filter(({ word }) => transpositions.has(word.slice(0, token.length)));
 }
 
-/** The items that have a word starting with `token`, or, if none does, one typo away from it. */
-export function findTokenMatches<Item>(index: WordIndex<Item>, token: string): Set<Item> {
-  const prefixPostings = findByPrefix(index, token);
-  const postings = prefixPostings.length > 0 ? prefixPostings : findByTypo(index, token);
+function collectItems<Item>(postings: Posting<Item>[]): Set<Item> {
   return new Set(postings.flatMap(({ items }) => items));
+}
+
+export function findPrefixMatches<Item>(index: WordIndex<Item>, token: string): Set<Item> {
+  return collectItems(findByPrefix(index, token));
+}
+
+/** The items that have a word starting with `token`, or, if none does, a similar word. */
+export function findTokenMatches<Item>(index: WordIndex<Item>, token: string): Set<Item> {
+  const prefixMatches = findPrefixMatches(index, token);
+  return prefixMatches.size > 0 ? prefixMatches : collectItems(findSimilarWords(index, token));
 }
 
 export function intersectSets<Item>([firstSet, ...otherSets]: Set<Item>[]): Item[] {
