@@ -61,6 +61,19 @@ export function listEligibleScoreTypes({ scoreTypes, placement }: Calculation): 
   return [...new Set([...scoreTypes, ...SCORE_TYPES])].filter((type) => placement[type] !== null);
 }
 
+/**
+ * The `calculations` that asked for `scoreType`, or all of them if none did. A SAY exam also has an
+ * EA score, but with blank literature, so it must not replace the score of an EA exam.
+ */
+export function listRelevantCalculations(
+  calculations: readonly Calculation[],
+  scoreType: ScoreType,
+): readonly Calculation[] {
+  const requested = calculations.filter(({ scoreTypes }) => scoreTypes.includes(scoreType));
+  // Every calculation has the whole basic test.
+  return scoreType === "TYT" || requested.length === 0 ? calculations : requested;
+}
+
 /** The score type that stands for the calculation wherever only one is shown. */
 export function getPrimaryScoreType(calculation: Calculation): ScoreType {
   return listEligibleScoreTypes(calculation)[0] ?? calculation.scoreTypes[0] ?? "TYT";

@@ -1,6 +1,6 @@
 import type { ScoreType } from "@/features/catalogue/types";
 
-import type { Calculation } from "../calculation";
+import { type Calculation, listRelevantCalculations } from "../calculation";
 
 export const TREND_METRICS = ["rank", "placement", "totalNet"] as const;
 
@@ -17,7 +17,7 @@ export function buildTrend(
   scoreType: ScoreType,
   metric: TrendMetric,
 ): TrendPoint[] {
-  return calculations
+  return listRelevantCalculations(calculations, scoreType)
     .flatMap((calculation) => {
       const value =
         metric === "rank"
