@@ -5,12 +5,13 @@ import {
   type RiskBand,
 } from "@/features/admission/assessment";
 import type { Catalogue } from "@/features/catalogue/catalogue";
-import type { Programme, ScoreType } from "@/features/catalogue/types";
+import { type Programme, type ScoreType, TUITIONS } from "@/features/catalogue/types";
 import {
   filterProgrammes,
   type ProgrammeFilters,
 } from "@/features/explore/filters/programme-filters";
 import type { Strategy } from "@/features/lists/preference-list";
+import { takeSmallest } from "@/lib/arrays";
 
 import { applyDefaultExclusions } from "./robot-filters";
 import { type RankedProgramme, spreadPicks } from "./spread-picks";
@@ -29,6 +30,11 @@ export interface BandSuggestions {
   picks: Programme[];
   /** Every programme that could have been suggested in this band, in no particular order. */
   matches: Programme[];
+}
+
+/** Unfilled programmes have no cut-off to order them by, so the lowest fee comes first. */
+function takeCheapest(programmes: Programme[], count: number): Programme[] {
+  return takeSmallest(programmes, count, ({ tuition }) => TUITIONS.indexOf(tuition ?? "full"));
 }
 
 /** One group for each band that the strategy draws on, riskiest first. */
@@ -52,10 +58,10 @@ export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): Band
 
   return RISK_BANDS.filter((band) => bandCounts[band] > 0).map((band) => {
     const fallbacks = band === "safe" && allowsUnfilled ? unfilledProgrammes : [];
-    const pickCount = bandCounts[band];
+    const rankedPicks = spreadPicks(rankedByBand[band], bandCounts[band]);
     return {
       band,
-      picks: spreadPicks(rankedByBand[band], pickCount).concat(fallbacks).slice(0, pickCount),
+      picks: rankedPicks.concat(takeCheapest(fallbacks, bandCounts[band] - rankedPicks.length)),
       matches: rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
     };
   });
