@@ -21,13 +21,14 @@ const ASCII_LETTERS: Record<string, string> = {
 
 let turkishCollator: Intl.Collator | undefined;
 
-/** Folds case and diacritics, and reduces punctuation to single spaces: "İ.T.Ü." is "i t u". */
+function foldCharacter(character: string): string {
+  const isCombiningMark = character >= "\u0300" && character <= "\u036f";
+  return ASCII_LETTERS[character] ?? (isCombiningMark ? "" : " ");
+}
+
+/** Folds case and diacritics, and turns each punctuation mark into a space: "İ.T.Ü" is "i t u". */
 export function normalizeSearchText(text: string): string {
-  return text
-    .replace(/[çÇğĞıİöÖşŞüÜâÂîÎûÛ\u0300-\u036f]/g, (letter) => ASCII_LETTERS[letter] ?? "")
-    .toLowerCase()
-    .replace(/[^a-z0-9]+/g, " ")
-    .trim();
+  return text.replace(/[^a-zA-Z0-9 ]/g, foldCharacter).toLowerCase();
 }
 
 /** Turkish alphabetical order. A collator is costly to construct, so one is made on first use. */

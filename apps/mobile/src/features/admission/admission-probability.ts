@@ -5,7 +5,7 @@ export function calculateAdmissionProbability(
   rank: number,
   { cutoffRank, logisticScale }: Forecast,
 ): number {
-  return 1 / (1 + Math.exp(Math.log(rank / cutoffRank) / logisticScale));
+  return 1 / (1 + (rank / cutoffRank) ** (1 / logisticScale));
 }
 
 /** The central 80% of next year's cut-off: the ranks whose admission odds are 9:1 and 1:9. */

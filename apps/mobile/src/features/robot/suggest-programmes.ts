@@ -7,7 +7,7 @@ import {
 import type { Catalogue } from "@/features/catalogue/catalogue";
 import { type Programme, type ScoreType, TUITIONS } from "@/features/catalogue/types";
 import {
-  filterProgrammes,
+  createFilterPredicate,
   type ProgrammeFilters,
 } from "@/features/explore/filters/programme-filters";
 import type { Strategy } from "@/features/lists/preference-list";
@@ -40,15 +40,12 @@ function takeCheapest(programmes: Programme[], count: number): Programme[] {
 /** One group for each band that the strategy draws on, riskiest first. */
 export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): BandSuggestions[] {
   const { bandCounts, minSafeProbability, allowsUnfilled } = STRATEGY_RULES[query.strategy];
-  const programmes = filterProgrammes(
-    catalogue,
-    catalogue.programmesByScoreType.get(query.scoreType) ?? [],
-    applyDefaultExclusions(query.filters),
-  );
+  const matchesFilters = createFilterPredicate(catalogue, applyDefaultExclusions(query.filters));
 
   const rankedByBand: Record<RiskBand, RankedProgramme[]> = { risky: [], balanced: [], safe: [] };
   const unfilledProgrammes: Programme[] = [];
-  for (const programme of programmes) {
+  for (const programme of catalogue.programmesByScoreType.get(query.scoreType) ?? []) {
+    if (!matchesFilters(programme)) continue;
     const assessment = assessProgramme(programme, query.rank);
     if (assessment.status === "unfilled") unfilledProgrammes.push(programme);
     if (assessment.status !== "ranked") continue;

@@ -1,4 +1,4 @@
-import { type Catalogue, getLatestYear, getUniversity } from "@/features/catalogue/catalogue";
+import { type Catalogue, getLatestYear } from "@/features/catalogue/catalogue";
 import type {
   EducationType,
   Programme,
@@ -49,42 +49,61 @@ export function countChangedFilters(filters: ProgrammeFilters, defaults: Program
   ).length;
 }
 
+type Predicate = (programme: Programme) => boolean;
+
+// Each of the next three functions returns null for a filter that is not set.
+
+function createSelectionSet(selection: string[]): ReadonlySet<unknown> | null {
+  return selection.length > 0 ? new Set(selection) : null;
+}
+
+function selectUniversityCodes({ universities }: Catalogue, kinds: UniversityKind[]) {
+  if (kinds.length === 0) return null;
+  return new Set(universities.filter(({ kind }) => kinds.includes(kind)).map(({ code }) => code));
+}
+
+function createRankPredicate({ bestRank, worstRank }: ProgrammeFilters): Predicate | null {
+  if (bestRank === null && worstRank === null) return null;
+  // The bounds work in either order.
+  const bounds = [bestRank ?? 1, worstRank ?? Infinity];
+  const [lowerBound, upperBound] = [Math.min(...bounds), Math.max(...bounds)];
+  return (programme) => {
+    const minRank = getLatestYear(programme)?.minRank;
+    return typeof minRank === "number" && minRank >= lowerBound && minRank <= upperBound;
+  };
+}
+
+/** Two-year programmes are exactly those that admit by TYT; a duration may be unknown. */
+function getDegreeLevel({ scoreType }: Programme) {
+  return scoreType === "TYT" ? "associate" : "bachelor";
+}
+
+export function createFilterPredicate(catalogue: Catalogue, filters: ProgrammeFilters): Predicate {
+  const departments = createSelectionSet(filters.departments);
+  const cities = createSelectionSet(filters.cities);
+  const languages = createSelectionSet(filters.languages);
+  const tuitions = createSelectionSet(filters.tuitions);
+  const educationTypes = createSelectionSet(filters.educationTypes);
+  const degreeLevels = createSelectionSet(filters.degreeLevels);
+  const universityCodes = selectUniversityCodes(catalogue, filters.universityKinds);
+  const isHidden = (restriction: Restriction) => filters.hiddenRestrictions.includes(restriction);
+  const isInRankRange = createRankPredicate(filters);
+  return (programme) =>
+    (!departments || departments.has(programme.department)) &&
+    (!cities || cities.has(programme.city)) &&
+    (!languages || languages.has(programme.language)) &&
+    (!tuitions || tuitions.has(programme.tuition)) &&
+    (!educationTypes || educationTypes.has(programme.educationType)) &&
+    (!degreeLevels || degreeLevels.has(getDegreeLevel(programme))) &&
+    (!universityCodes || universityCodes.has(programme.universityCode)) &&
+    (!isInRankRange || isInRankRange(programme)) &&
+    !programme.restrictions?.some(isHidden);
+}
+
 export function filterProgrammes(
   catalogue: Catalogue,
   programmes: Programme[],
   filters: ProgrammeFilters,
 ): Programme[] {
-  let matches = programmes;
-
-  function keepSelected<Value>(selection: Value[], getValue: (programme: Programme) => Value) {
-    if (selection.length === 0) return;
-    matches = matches.filter((programme) => selection.includes(getValue(programme)));
-  }
-
-  keepSelected(filters.departments, (programme) => programme.department);
-  keepSelected(filters.cities, (programme) => programme.city);
-  keepSelected(filters.languages, (programme) => programme.language);
-  keepSelected(filters.tuitions, (programme) => programme.tuition);
-  keepSelected(filters.educationTypes, (programme) => programme.educationType);
-  keepSelected(filters.universityKinds, (programme) => getUniversity(catalogue, programme).kind);
-  // Two-year programmes are exactly those that admit by TYT; a duration may be unknown.
-  keepSelected(filters.degreeLevels, ({ scoreType }) =>
-    scoreType === "TYT" ? "associate" : "bachelor",
-  );
-
-  const { hiddenRestrictions, bestRank, worstRank } = filters;
-  if (hiddenRestrictions.length > 0) {
-    const isHidden = (restriction: Restriction) => hiddenRestrictions.includes(restriction);
-    matches = matches.filter((programme) => !programme.restrictions?.some(isHidden));
-  }
-  if (bestRank !== null || worstRank !== null) {
-    // The bounds work in either order.
-    const bounds = [bestRank ?? 1, worstRank ?? Infinity];
-    const [lowerBound, upperBound] = [Math.min(...bounds), Math.max(...bounds)];
-    matches = matches.filter((programme) => {
-      const minRank = getLatestYear(programme)?.minRank;
-      return typeof minRank === "number" && minRank >= lowerBound && minRank <= upperBound;
-    });
-  }
-  return matches;
+  return programmes.filter(createFilterPredicate(catalogue, filters));
 }
