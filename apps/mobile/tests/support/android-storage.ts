@@ -1,16 +1,21 @@
 import type { CacheStorage } from "@/features/catalogue/cache/cache-storage";
 import { sumBy } from "@/lib/arrays";
 
+import appConfig from "../../app.json";
+
 const MEBIBYTE = 1024 * 1024;
 const MAX_READABLE_VALUE_BYTES = 2 * MEBIBYTE;
+
+const [, { sizeInMegabytes }] = appConfig.expo.plugins.find(([name]) =>
+  name.endsWith("with-async-storage-size"),
+);
 
 /**
  * AsyncStorage with Android's limits: a write fails when the database is full, and a value over
  * 2 MB is accepted but cannot be read back. Values pass through UTF-8, as they do in SQLite.
  */
 export class AndroidStorage implements CacheStorage {
-  /** The size that the app's config plugin sets. Expo Go has 6 MB. */
-  maxTotalBytes = 32 * MEBIBYTE;
+  maxTotalBytes = sizeInMegabytes * MEBIBYTE;
   private readonly values = new Map<string, Buffer>();
 
   async getItem(key: string) {
