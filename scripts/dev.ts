@@ -1,4 +1,5 @@
 import { networkInterfaces } from "node:os";
+import { parseArgs } from "node:util";
 
 import concurrently from "concurrently";
 
@@ -23,8 +24,11 @@ const port = process.env.HTTP_ADDRESS?.split(":").at(-1) || DEFAULT_PORT;
 process.env.EXPO_PUBLIC_API_URL ||= `http://${getNetworkAddress()}:${port}`;
 console.log(`The app reads the catalogue from ${process.env.EXPO_PUBLIC_API_URL}`);
 
+const { values } = parseArgs({ options: { reset: { type: "boolean", default: false } } });
+const serverCommand = `go -C apps/server run ./dev -reset=${values.reset}`;
+
 // Raw mode leaves Expo the terminal, for its QR code and keyboard commands.
-concurrently(["go -C apps/server run ./dev", "npm start --workspace apps/mobile"], {
+concurrently([serverCommand, "npm start --workspace apps/mobile"], {
   raw: true,
   killOthersOn: ["failure", "success"],
 }).result.catch(() => {
