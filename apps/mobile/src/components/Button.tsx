@@ -75,7 +75,7 @@ const useStyles = createStylesHook((colors) => ({
   },
   regular: { minHeight: 52, paddingHorizontal: spacing.lg },
   small: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
-  fill: { flexGrow: 1, flexShrink: 1 },
+  fill: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
   primary: { backgroundColor: colors.primary, borderColor: colors.primaryEdge },
   danger: { backgroundColor: colors.danger, borderColor: colors.dangerEdge },

@@ -10,12 +10,13 @@ interface IconButtonProps {
   label: string;
   onPress: () => void;
   color?: ForegroundColor;
+  size?: number;
 }
 
-export function IconButton({ icon, label, onPress, color = "text" }: IconButtonProps) {
+export function IconButton({ icon, label, onPress, color = "text", size = 24 }: IconButtonProps) {
   return (
     <Touchable aria-label={label} onPress={onPress} style={styles.button}>
-      <Icon name={icon} size={24} color={color} />
+      <Icon name={icon} size={size} color={color} />
     </Touchable>
   );
 }

@@ -5,14 +5,14 @@ import Svg, { Circle, Line, Polygon, Polyline } from "react-native-svg";
 import { type AccentName, type ForegroundColor, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
-import { createLinearScale, selectSpacedItems } from "./chart-layout";
+import { createLinearScale, isBelowNeighbours, selectSpacedItems } from "./chart-layout";
 
 const HEIGHT = 156;
 const PLOT_TOP = 28;
 const PLOT_BOTTOM = 108;
 const BASELINE = 134;
 const LABEL_WIDTH = 64;
-const MIN_LABEL_DISTANCE = 56;
+const CHARACTER_WIDTH = 6.8;
 const OFFSET_ABOVE = -25;
 const OFFSET_BELOW = 9;
 
@@ -83,8 +83,23 @@ function Plot({
   const scaleY = isInverted
     ? createLinearScale(yValues, PLOT_TOP, PLOT_BOTTOM)
     : createLinearScale(yValues, PLOT_BOTTOM, PLOT_TOP);
+  const maxLabelLength = Math.max(
+    ...points.flatMap(({ x, y }) => [formatX(x).length, formatY(y).length]),
+  );
   const line = points.map(({ x, y }) => `${scaleX(x)},${scaleY(y)}`).join(" ");
   const area = `${scaleX(first.x)},${BASELINE} ${line} ${scaleX(last.x)},${BASELINE}`;
+
+  /** Puts a label on the side of its point that the line leaves free. */
+  function getLabelOffset(x: number): number {
+    const index = points.findIndex((point) => point.x === x);
+    return isBelowNeighbours(
+      points.map(({ y }) => scaleY(y)),
+      index,
+    )
+      ? OFFSET_BELOW
+      : OFFSET_ABOVE;
+  }
+
   const stroke = { stroke: fill, strokeWidth: 3, strokeLinecap: "round" } as const;
 
   return (
@@ -124,12 +139,14 @@ function Plot({
           />
         ))}
       </Svg>
-      {selectSpacedItems(points, ({ x }) => scaleX(x), MIN_LABEL_DISTANCE).map(({ x, y }) => (
-        <Fragment key={x}>
-          <Label x={scaleX(x)} y={scaleY(y) + OFFSET_ABOVE} text={formatY(y)} />
-          <AxisLabel x={scaleX(x)} text={formatX(x)} />
-        </Fragment>
-      ))}
+      {selectSpacedItems(points, ({ x }) => scaleX(x), maxLabelLength * CHARACTER_WIDTH).map(
+        ({ x, y }) => (
+          <Fragment key={x}>
+            <Label x={scaleX(x)} y={scaleY(y) + getLabelOffset(x)} text={formatY(y)} />
+            <AxisLabel x={scaleX(x)} text={formatX(x)} />
+          </Fragment>
+        ),
+      )}
       {interval && (
         <>
           <Label

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { SafeAreaInsetsContext, useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { borderWidth, createStylesHook, spacing, useWindowClass } from "@/theme";
+import { borderWidth, createStylesHook, MAX_PANEL_WIDTH, spacing, useWindowClass } from "@/theme";
 
 import { Column, Row } from "./Stack";
 
@@ -31,14 +31,14 @@ export function Screen({ header, footer, children }: ScreenProps) {
         <Column fill>{children}</Column>
       </SafeAreaInsetsContext>
       {footer ? (
-        <Row
+        <View
           style={[
             styles.footer,
             { paddingHorizontal: screenPadding, paddingBottom: insets.bottom + spacing.md },
           ]}
         >
-          {footer}
-        </Row>
+          <Row style={styles.footerContent}>{footer}</Row>
+        </View>
       ) : null}
     </KeyboardAvoidingView>
   );
@@ -82,11 +82,12 @@ export function Toolbar({ children }: { children: ReactNode }) {
 const useStyles = createStylesHook((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footer: {
-    alignItems: "stretch",
+    alignItems: "center",
     paddingTop: spacing.md,
     backgroundColor: colors.surface,
     borderTopWidth: borderWidth.outline,
     borderColor: colors.border,
   },
+  footerContent: { alignItems: "stretch", width: "100%", maxWidth: MAX_PANEL_WIDTH },
   scrollContent: { flexGrow: 1, gap: spacing.md },
 }));

@@ -8,6 +8,8 @@ import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 
+const MAX_SHORT_TITLE_LENGTH = 28;
+
 interface ScreenHeaderProps {
   title: string;
   onBack?: () => void;
@@ -17,6 +19,7 @@ interface ScreenHeaderProps {
 
 export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
   const { t } = useTranslation();
+  const shortTitleVariant = onBack ? "heading" : "title";
   return (
     <HeaderBar>
       {onBack && (
@@ -25,7 +28,10 @@ export function ScreenHeader({ title, onBack, children }: ScreenHeaderProps) {
         </View>
       )}
       <Column fill>
-        <AppText variant={onBack ? "heading" : "title"} role="heading" numberOfLines={2}>
+        <AppText
+          variant={title.length > MAX_SHORT_TITLE_LENGTH ? "strong" : shortTitleVariant}
+          role="heading"
+        >
           {title}
         </AppText>
       </Column>

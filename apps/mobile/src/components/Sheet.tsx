@@ -10,17 +10,22 @@ import { Keyboard, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/lib/use-hardware-back";
-import { createStylesHook, radius, spacing } from "@/theme";
+import { createStylesHook, MAX_PANEL_WIDTH, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
 import { Column, Row } from "./Stack";
 
-const MAX_WIDTH = 560;
-
 function Backdrop(props: BottomSheetBackdropProps) {
   return (
-    <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} accessible={false} />
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      opacity={1}
+      style={[props.style, useStyles().backdrop]}
+    />
   );
 }
 
@@ -72,7 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
-      style={{ marginHorizontal: Math.max(0, (width - MAX_WIDTH) / 2) }}
+      style={{ marginHorizontal: Math.max(0, (width - MAX_PANEL_WIDTH) / 2) }}
     >
       <BottomSheetScrollView>
         <SheetContent>
@@ -97,6 +102,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
 }
 
 const useStyles = createStylesHook((colors) => ({
+  backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
     borderRadius: 0,

@@ -14,7 +14,7 @@ const STEP_BASELINE = 128;
 // The mascot climbs as things go better.
 const POSES = {
   worried: { center: "45 78", mouth: "M-4 8 Q1 4 6 8" },
-  curious: { center: "81 58", mouth: "M-2 6.5 L5 6" },
+  curious: { center: "81 58", mouth: "M-2 5.5 Q2 8 6 5" },
   cheerful: { center: "117 34", mouth: "M-5 4 Q1 11 7 4" },
 };
 

@@ -21,3 +21,10 @@ export function selectSpacedItems<Item>(
   }
   return selectedItems;
 }
+
+/** Whether the point at `index` is drawn lower than each neighbour. Offsets grow downwards. */
+export function isBelowNeighbours(offsets: number[], index: number): boolean {
+  const offset = offsets[index] ?? 0;
+  const neighbourOffsets = offsets.filter((_, otherIndex) => Math.abs(otherIndex - index) === 1);
+  return neighbourOffsets.length > 0 && neighbourOffsets.every((other) => other < offset);
+}

@@ -74,7 +74,7 @@ const useStyles = createStylesHook((colors) => ({
     gap: spacing.xxs,
     borderRadius: radius.card,
   },
-  barTab: { flexGrow: 1, flexBasis: 0, height: 52 },
+  barTab: { flexGrow: 1, height: 52 },
   railTab: { width: 92, height: 64 },
   selected: { backgroundColor: colors.accents.blue.tint },
 }));

@@ -52,7 +52,7 @@ export function HistoryScreen({ navigation }: TabScreenProps<"History">) {
       <Screen
         header={
           <ScreenHeader title={t("common.tabs.History")}>
-            <IconButton icon="add-circle" color="blue" {...createAction} />
+            <IconButton icon="add-circle" size={34} color="blue" {...createAction} />
           </ScreenHeader>
         }
       >

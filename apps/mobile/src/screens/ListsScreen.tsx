@@ -35,7 +35,9 @@ export function ListsScreen({ navigation }: TabScreenProps<"Lists">) {
       <Screen
         header={
           <ScreenHeader title={t("lists.title")}>
-            {lists.length > 0 && <IconButton icon="add-circle" color="blue" {...createAction} />}
+            {lists.length > 0 && (
+              <IconButton icon="add-circle" size={34} color="blue" {...createAction} />
+            )}
           </ScreenHeader>
         }
       >

@@ -13,6 +13,9 @@ export const borderWidth = { outline: 2, edge: 4 } as const;
 
 export const MIN_TOUCH_SIZE = 44;
 
+/** Keeps sheets and footers from stretching across a tablet. */
+export const MAX_PANEL_WIDTH = 560;
+
 export const MAX_FONT_SCALE = 2;
 
 /** For text that cannot wrap, such as table columns, chart labels and tab labels. */

@@ -2,7 +2,6 @@ import { getYear } from "date-fns/getYear";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, Text } from "react-native";
 
-import { AppText } from "@/components/AppText";
 import { HeroBanner } from "@/components/HeroBanner";
 import type { ExamConfig } from "@/features/catalogue/types";
 import { useFormatters } from "@/i18n/formatters";
@@ -20,12 +19,11 @@ export function CountdownBanner({ examConfig }: { examConfig: ExamConfig }) {
   if (countdown.phase !== "upcoming") {
     return (
       <HeroBanner
+        variant="message"
         caption={t("home.countdown.exam", { year })}
         footnote={t(`home.countdown.${countdown.phase}Message`)}
       >
-        <AppText variant="title" color="onBanner">
-          {t(`home.countdown.${countdown.phase}`)}
-        </AppText>
+        {t(`home.countdown.${countdown.phase}`)}
       </HeroBanner>
     );
   }
@@ -36,19 +34,17 @@ export function CountdownBanner({ examConfig }: { examConfig: ExamConfig }) {
       caption={t("home.countdown.upcoming", { year })}
       footnote={formatWeekdayDate(examConfig.examDate)}
     >
-      <AppText variant="display" color="onBanner">
-        {dayCount}
-        <Unit text={t("home.countdown.day", { count: dayCount })} />
-        {hourCount}
-        <Unit text={t("home.countdown.hour", { count: hourCount })} />
-      </AppText>
+      {dayCount}
+      <Unit text={t("home.countdown.day", { count: dayCount })} />
+      {hourCount}
+      <Unit text={t("home.countdown.hour", { count: hourCount })} />
     </HeroBanner>
   );
 }
 
 // A plain Text inherits the figure's line height; a smaller one of its own would clip the digits.
 function Unit({ text }: { text: string }) {
-  return <Text style={styles.unit}>{` ${text}  `}</Text>;
+  return <Text style={styles.unit}>{`\u00a0${text}  `}</Text>;
 }
 
 const styles = StyleSheet.create({

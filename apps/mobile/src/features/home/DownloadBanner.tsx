@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { HeroBanner } from "@/components/HeroBanner";
 import { Column } from "@/components/Stack";
@@ -12,10 +11,12 @@ export function DownloadBanner() {
   const { isSyncing } = useSyncStatus();
   return (
     <Column gap="md">
-      <HeroBanner caption={t("home.welcome")} footnote={t("catalogue.gate.message")}>
-        <AppText variant="heading" color="onBanner">
-          {isSyncing ? t("home.preparingData") : t("catalogue.gate.title")}
-        </AppText>
+      <HeroBanner
+        variant="message"
+        caption={t("home.welcome")}
+        footnote={t("catalogue.gate.message")}
+      >
+        {isSyncing ? t("home.preparingData") : t("catalogue.gate.title")}
       </HeroBanner>
       {!isSyncing && <Button icon="refresh" label={t("common.retry")} onPress={checkForUpdate} />}
     </Column>

@@ -47,7 +47,7 @@ export const calculator = {
       },
     },
     scoreTypes: "Which scores do you want?",
-    questionCount: "{{questionCount}} questions",
+    questionCount: "{{questionCount}}\u00a0questions",
     increase: "{{label}}, increase",
     decrease: "{{label}}, decrease",
     diplomaGrade: "Diploma grade (50–100)",

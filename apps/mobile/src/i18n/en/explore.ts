@@ -73,6 +73,8 @@ export const explore = {
     minRank: "Rank",
     quota: "Quota",
     filled: "Filled",
+    quota_short: "Quota",
+    filled_short: "Filled",
   },
   city: {
     all: "All cities",

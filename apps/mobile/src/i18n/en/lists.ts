@@ -70,12 +70,12 @@ export const lists = {
     warning: {
       noLikelyEntry:
         "No entry is likely to admit you. Add a safe programme that you would be happy to attend.",
-      ineligible: "Your rank does not meet the requirement of: {{positions}}.",
-      discontinued: "No longer offered under this code: {{positions}}.",
-      rankNeeded: "Not checked, because a rank is missing: {{positions}}.",
-      restricted: "Only some candidates may list these, so check that you can: {{positions}}.",
-      feePaying: "You would pay a fee at: {{positions}}.",
-      feeUnknown: "See the guide for the fee of: {{positions}}.",
+      ineligible: "Entries whose rank requirement you do not meet: {{positions}}.",
+      discontinued: "Entries no longer offered under their code: {{positions}}.",
+      rankNeeded: "Entries not checked, because a rank is missing: {{positions}}.",
+      restricted: "Entries open only to some candidates, so check that you qualify: {{positions}}.",
+      feePaying: "Entries that charge a fee: {{positions}}.",
+      feeUnknown: "Entries whose fee you need to look up in the guide: {{positions}}.",
     },
   },
   share: {

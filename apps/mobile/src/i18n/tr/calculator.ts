@@ -49,7 +49,7 @@ export const calculator: typeof english = {
       },
     },
     scoreTypes: "Hangi puanları istiyorsun?",
-    questionCount: "{{questionCount}} soru",
+    questionCount: "{{questionCount}}\u00a0soru",
     increase: "{{label}}, artır",
     decrease: "{{label}}, azalt",
     diplomaGrade: "Diploma notu (50–100)",

@@ -11,7 +11,7 @@ export const candidate: typeof english = {
   },
   official: {
     title: "Resmî sıralamaların",
-    prompt: "Sonuçlar açıklandı mı? Bir kez girmen yeter.",
+    prompt: "Sonuçlar açıklanınca buraya gir",
     description:
       "ÖSYM sonuç belgendeki yerleştirme başarı sıralarını (Y-SAY, Y-EA…) yaz; tahminlerin yerini alırlar. Olmayanları boş bırak.",
   },

@@ -74,6 +74,8 @@ export const explore: typeof english = {
     minRank: "Sıra",
     quota: "Kontenjan",
     filled: "Yerleşen",
+    quota_short: "Kont.",
+    filled_short: "Yerl.",
   },
   city: {
     all: "Tüm şehirler",

@@ -1,6 +1,5 @@
 import { useTranslation } from "react-i18next";
 
-import { AppText } from "@/components/AppText";
 import { HeroBanner } from "@/components/HeroBanner";
 import type { ScoreType } from "@/features/catalogue/types";
 
@@ -19,6 +18,7 @@ export function RankBanner({
   const estimate = calculation.rankEstimate[scoreType];
   return (
     <HeroBanner
+      variant={estimate ? "figure" : "message"}
       caption={t("calculator.results.rankCaption", {
         scoreType: t(`catalogue.scoreType.${scoreType}`),
       })}
@@ -28,9 +28,7 @@ export function RankBanner({
           : explainMissingRank(calculation, scoreType)
       }
     >
-      <AppText variant={estimate ? "display" : "title"} color="onBanner">
-        {getRankText(calculation, scoreType)}
-      </AppText>
+      {getRankText(calculation, scoreType)}
     </HeroBanner>
   );
 }

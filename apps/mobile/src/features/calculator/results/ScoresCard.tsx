@@ -13,7 +13,7 @@ import { type Calculation, listEligibleScoreTypes } from "../calculation";
 import { calculateDiplomaContribution } from "../scoring";
 import { useCalculationLabels } from "../use-calculation-labels";
 
-const COLUMN_WEIGHTS = [5, 5, 7, 7];
+const COLUMN_WEIGHTS = [4.5, 6, 7, 6.5];
 
 export function ScoresCard({ calculation }: { calculation: Calculation }) {
   const { t } = useTranslation();

@@ -1,9 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 
-import { AppText } from "@/components/AppText";
 import { Card, Divider } from "@/components/Card";
-import { Grid } from "@/components/Grid";
 import { HeroBanner } from "@/components/HeroBanner";
 import { SwitchRow } from "@/components/SwitchRow";
 import { TextField } from "@/components/TextField";
@@ -23,7 +21,7 @@ export function DiplomaStep({ draftStore }: { draftStore: DraftStore }) {
   const grade = parseDiplomaGrade(diplomaGrade);
   const hasError = grade === null && !GRADE_PREFIX_PATTERN.test(diplomaGrade);
   return (
-    <Grid>
+    <>
       <Card>
         <TextField
           label={t("calculator.wizard.diplomaGrade")}
@@ -46,10 +44,8 @@ export function DiplomaStep({ draftStore }: { draftStore: DraftStore }) {
         caption={t("calculator.diplomaContribution")}
         footnote={t("calculator.wizard.contributionHint")}
       >
-        <AppText variant="display" color="onBanner">
-          +{formatDecimal(calculateDiplomaContribution(grade ?? 0, placedLastYear))}
-        </AppText>
+        +{formatDecimal(calculateDiplomaContribution(grade ?? 0, placedLastYear))}
       </HeroBanner>
-    </Grid>
+    </>
   );
 }

@@ -6,21 +6,25 @@ import { type Action, Button } from "@/components/Button";
 import { Figure } from "@/components/Figure";
 import { Grid } from "@/components/Grid";
 import { ScrollBody } from "@/components/Screen";
+import { Column } from "@/components/Stack";
 import { StepHeading, Wizard } from "@/components/Wizard";
 import type { ReferenceData } from "@/features/catalogue/catalogue";
 import type { Subject } from "@/features/catalogue/types";
 import { useFormatters } from "@/i18n/formatters";
+import { useWindowClass } from "@/theme";
 
+import { NetsCard } from "../NetsCard";
 import { DiplomaStep } from "./DiplomaStep";
 import { STEPS } from "./draft";
 import type { DraftStore } from "./draft-store";
-import { ReviewStep } from "./ReviewStep";
+import { ReviewCard } from "./ReviewCard";
 import { ScoreTypePicker } from "./ScoreTypePicker";
 import {
   isStepValid,
   listActiveSteps,
   listAskedSubjects,
   listStepSubjects,
+  parseAnswers,
   sumDraftNets,
 } from "./steps";
 import { SubjectCard } from "./SubjectCard";
@@ -42,6 +46,7 @@ export function DraftEditor({
   onClose,
 }: DraftEditorProps) {
   const { t } = useTranslation();
+  const { isTablet } = useWindowClass();
   const step = useStore(draftStore, (draft) => draft.step);
   const scoreTypes = useStore(draftStore, (draft) => draft.scoreTypes);
   const askedSubjects = listAskedSubjects(referenceData, scoreTypes);
@@ -75,31 +80,41 @@ export function DraftEditor({
         />
         {step === draftStore.getInitialState().step && notice}
         {step === "TYT" && <ScoreTypePicker draftStore={draftStore} />}
-        {step === "diploma" && <DiplomaStep draftStore={draftStore} />}
-        {step === "review" && <ReviewStep draftStore={draftStore} subjects={askedSubjects} />}
         <Grid>
-          {stepSubjects.map((subject) => (
-            <SubjectCard key={subject.code} subject={subject} draftStore={draftStore} />
-          ))}
+          <Column gap="md">
+            {stepSubjects.map((subject) => (
+              <SubjectCard key={subject.code} subject={subject} draftStore={draftStore} />
+            ))}
+            {step === "diploma" && <DiplomaStep draftStore={draftStore} />}
+            {step === "review" && <ReviewCard draftStore={draftStore} />}
+          </Column>
+          {(step === "review" || isTablet) && (
+            <DraftNets draftStore={draftStore} subjects={askedSubjects} />
+          )}
         </Grid>
       </ScrollBody>
     </Wizard>
   );
 }
 
-interface FooterPartProps {
+// These parts subscribe to the answers themselves, so that a stepper tap does not render the editor.
+interface DraftViewProps {
   draftStore: DraftStore;
   subjects: Subject[];
 }
 
-function TotalNet({ draftStore, subjects }: FooterPartProps) {
+function DraftNets({ draftStore, subjects }: DraftViewProps) {
+  return <NetsCard subjects={subjects} answers={parseAnswers(useStore(draftStore), subjects)} />;
+}
+
+function TotalNet({ draftStore, subjects }: DraftViewProps) {
   const { t } = useTranslation();
   const { formatDecimal } = useFormatters();
   const totalNet = useStore(draftStore, (draft) => sumDraftNets(draft, subjects));
   return <Figure label={t("calculator.totalNet")} value={formatDecimal(totalNet)} />;
 }
 
-function AdvanceButton({ draftStore, subjects, ...action }: FooterPartProps & Action) {
+function AdvanceButton({ draftStore, subjects, ...action }: DraftViewProps & Action) {
   const isValid = useStore(draftStore, (draft) => isStepValid(draft, subjects));
   return <Button fill isDisabled={!isValid} {...action} />;
 }

@@ -6,13 +6,14 @@ import { TableRow } from "@/components/TableRow";
 import type { Catalogue } from "@/features/catalogue/catalogue";
 import type { Programme } from "@/features/catalogue/types";
 import { MISSING_VALUE, useFormatters } from "@/i18n/formatters";
+import { useWindowClass } from "@/theme";
 
 import { HistoryFootnotes } from "../HistoryFootnotes";
 import { useProgrammeLabels } from "../use-programme-labels";
 import { RankChart } from "./RankChart";
 
-const COLUMNS = ["year", "minScore", "minRank", "quota", "filled"] as const;
 const COLUMN_WEIGHTS = [4, 6, 7.5, 6.5, 5.5];
+const COMPACT_COLUMN_WEIGHTS = [4, 6, 8, 4.5, 4.5];
 
 export function HistoryCard({
   catalogue,
@@ -22,11 +23,21 @@ export function HistoryCard({
   programme: Programme;
 }) {
   const { t } = useTranslation();
+  const { isCompact } = useWindowClass();
   const { formatInteger } = useFormatters();
   const { formatMinRank, formatMinScore } = useProgrammeLabels(catalogue);
   const { history, upcomingQuota } = programme;
   const nextYear = catalogue.examConfig.dataYear + 1;
 
+  const columnWeights = isCompact ? COMPACT_COLUMN_WEIGHTS : COLUMN_WEIGHTS;
+  const context = isCompact ? "short" : undefined;
+  const headers = [
+    t("explore.column.year"),
+    t("explore.column.minScore"),
+    t("explore.column.minRank"),
+    t("explore.column.quota", { context }),
+    t("explore.column.filled", { context }),
+  ];
   const rows = history.map((year) => [
     String(year.year),
     formatMinScore(year),
@@ -50,15 +61,9 @@ export function HistoryCard({
         <AppText color="secondaryText">{t("explore.detail.noHistory")}</AppText>
       )}
       <RankChart programme={programme} nextYear={nextYear} />
-      {rows.length > 0 && (
-        <TableRow
-          isHeader
-          columnWeights={COLUMN_WEIGHTS}
-          cells={COLUMNS.map((column) => t(`explore.column.${column}`))}
-        />
-      )}
+      {rows.length > 0 && <TableRow isHeader columnWeights={columnWeights} cells={headers} />}
       {rows.map((cells) => (
-        <TableRow key={cells[0]} columnWeights={COLUMN_WEIGHTS} cells={cells} />
+        <TableRow key={cells[0]} columnWeights={columnWeights} cells={cells} />
       ))}
       <HistoryFootnotes years={history} />
     </Card>

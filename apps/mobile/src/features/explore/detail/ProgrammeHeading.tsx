@@ -73,5 +73,5 @@ export function ProgrammeHeading({
 }
 
 const styles = StyleSheet.create({
-  university: { minHeight: MIN_TOUCH_SIZE, justifyContent: "flex-end" },
+  university: { minHeight: MIN_TOUCH_SIZE, paddingTop: spacing.xs },
 });

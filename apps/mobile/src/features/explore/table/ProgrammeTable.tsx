@@ -80,7 +80,6 @@ export function ProgrammeTable({
       <VirtualList
         data={rows}
         extraData={rowOptions}
-        keyExtractor={({ code }) => code}
         ListHeaderComponent={header}
         ListEmptyComponent={programmes.length > 0 ? filteredOutState : NoMatchState}
         renderItem={({ item, index }) => (

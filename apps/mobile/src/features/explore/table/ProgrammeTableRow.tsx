@@ -83,10 +83,6 @@ export function ProgrammeTableRow({
                 ? getUniversity(catalogue, programme).name
                 : programme.name}
             </AppText>
-            {rowTitle === "both" && <AppText>{getUniversity(catalogue, programme).name}</AppText>}
-            <AppText variant="caption" color="secondaryText">
-              {getSummary(programme, { isNameShown: rowTitle !== "university" })}
-            </AppText>
           </Column>
           <Cutoff
             catalogue={catalogue}
@@ -94,6 +90,10 @@ export function ProgrammeTableRow({
             hasAction={renderAction !== undefined}
           />
         </Row>
+        {rowTitle === "both" && <AppText>{getUniversity(catalogue, programme).name}</AppText>}
+        <AppText variant="caption" color="secondaryText">
+          {getSummary(programme, { isNameShown: rowTitle !== "university" })}
+        </AppText>
         <AppText variant="caption" color="secondaryText">
           {joinDetails([t(`catalogue.scoreType.${programme.scoreType}`), quotaText])}
         </AppText>

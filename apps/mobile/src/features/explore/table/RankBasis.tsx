@@ -6,7 +6,9 @@ import { TextButton } from "@/components/TextButton";
 import { OfficialRanksDialog } from "@/features/candidate/OfficialRanksDialog";
 import type { CandidateRanks } from "@/features/candidate/ranks";
 import { useRanksFormatter } from "@/features/candidate/use-ranks-formatter";
-import { type Programme, SCORE_TYPES } from "@/features/catalogue/types";
+import type { Programme } from "@/features/catalogue/types";
+
+import { listScoreTypes } from "../score-types";
 
 /** Says once, rather than on every row, which ranks judge `programmes` and which are missing. */
 export function RankBasis({
@@ -19,9 +21,7 @@ export function RankBasis({
   const { t } = useTranslation();
   const formatRanks = useRanksFormatter();
   const [isEditing, setIsEditing] = useState(false);
-  const scoreTypes = SCORE_TYPES.filter((type) =>
-    programmes.some(({ scoreType }) => scoreType === type),
-  );
+  const scoreTypes = listScoreTypes(programmes);
   const knownRanks = formatRanks(ranks, scoreTypes);
   const missingTypes = scoreTypes
     .filter((type) => !ranks[type])

@@ -7,9 +7,10 @@ import { Column, Row } from "@/components/Stack";
 import { BandMix } from "@/features/admission/BandMix";
 
 import { EntryLabel } from "../EntryLabel";
-import { countBands, listWarnings, simulatePlacements } from "../list-review";
+import { countBands, findOrderWarning, listWarnings, simulatePlacements } from "../list-review";
 import type { PreferenceList } from "../preference-list";
 import { useAssessedEntries } from "../use-assessed-entries";
+import { OrderWarning } from "./OrderWarning";
 
 export function ListCheck({ list }: { list: PreferenceList }) {
   const { t } = useTranslation();
@@ -19,8 +20,9 @@ export function ListCheck({ list }: { list: PreferenceList }) {
   const warnings = listWarnings(entries);
   return (
     <>
-      <BandMix bandCounts={countBands(entries)} />
-      {warnings.length === 0 && (
+      <BandMix bandCounts={countBands(entries)} total={entries.length} />
+      <OrderWarning entries={entries} />
+      {warnings.length === 0 && !findOrderWarning(entries) && (
         <Notice accent="green" icon="checkmark-circle" message={t("lists.check.noWarnings")} />
       )}
       {warnings.map(({ kind, positions }) => (

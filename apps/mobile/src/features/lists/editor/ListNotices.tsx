@@ -7,17 +7,16 @@ import { listRankedScoreTypes } from "@/features/candidate/ranks";
 import { SampleNotice } from "@/features/catalogue/CatalogueNotices";
 
 import { setListRanks } from "../list-edits";
-import { findOrderWarning } from "../list-review";
 import { updateList, useListRanks } from "../list-store";
 import type { PreferenceList } from "../preference-list";
 import { useAssessedEntries } from "../use-assessed-entries";
 import { ListRanksDialog } from "./ListRanksDialog";
+import { OrderWarning } from "./OrderWarning";
 
 export function ListNotices({ list }: { list: PreferenceList }) {
   const { t } = useTranslation();
   const entries = useAssessedEntries(list) ?? [];
   const [isEditingRanks, setIsEditingRanks] = useState(false);
-  const orderWarning = findOrderWarning(entries);
   return (
     <>
       <SampleNotice />
@@ -30,15 +29,7 @@ export function ListNotices({ list }: { list: PreferenceList }) {
           action={{ label: t("candidate.enterRank"), onPress: () => setIsEditingRanks(true) }}
         />
       )}
-      {orderWarning && (
-        <Notice
-          message={t("lists.orderWarning", {
-            count: orderWarning.riskyPositions.length,
-            positions: orderWarning.riskyPositions.join(", "),
-            safePosition: orderWarning.safePosition,
-          })}
-        />
-      )}
+      <OrderWarning entries={entries} />
       {isEditingRanks && <ListRanksDialog list={list} onClose={() => setIsEditingRanks(false)} />}
     </>
   );

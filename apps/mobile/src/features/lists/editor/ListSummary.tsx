@@ -9,6 +9,7 @@ import { Sheet } from "@/components/Sheet";
 import { Column, Row } from "@/components/Stack";
 import { BandMix } from "@/features/admission/BandMix";
 import { useRanksFormatter } from "@/features/candidate/use-ranks-formatter";
+import { listScoreTypes } from "@/features/explore/score-types";
 
 import { countBands, listWarnings, simulatePlacements } from "../list-review";
 import { useListRanks } from "../list-store";
@@ -28,8 +29,8 @@ export function ListSummary({ list }: { list: PreferenceList }) {
   });
   if (!entries) return <Card title={title} description={t("lists.check.needsCatalogue")} />;
 
-  const scoreTypes = new Set(entries.flatMap(({ programme }) => programme?.scoreType ?? []));
-  const ranksInUse = formatRanks(ranks, [...scoreTypes]);
+  const scoreTypes = listScoreTypes(entries.flatMap(({ programme }) => programme ?? []));
+  const ranksInUse = formatRanks(ranks, scoreTypes);
   const warningCount = listWarnings(entries).length;
   const [latestPlacement] = simulatePlacements(entries);
   return (
@@ -48,7 +49,7 @@ export function ListSummary({ list }: { list: PreferenceList }) {
               <Icon name="chevron-forward" size={16} color="blue" />
             </Row>
           </Row>
-          <BandMix bandCounts={countBands(entries)} />
+          <BandMix bandCounts={countBands(entries)} total={entries.length} />
           {ranksInUse !== "" && (
             <Column>
               {latestPlacement && (
