@@ -18,7 +18,8 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/tests/support/setup.ts"],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/src/$1",
-      "^react-native-draggable-flatlist$": "react-native-draggable-flatlist/src",
+      // Like Metro, use the source of these packages, where Babel can find their worklets.
+      "^(react-native-draggable-flatlist|@gorhom/bottom-sheet)$": "$1/src",
     },
     transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`],
   };

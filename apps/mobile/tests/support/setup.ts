@@ -43,3 +43,11 @@ beforeEach(async () => {
   dismissConfirmation();
   await AsyncStorage.clear();
 });
+
+// Two libraries warn on every render: bottom-sheet lacks native views here, and
+// draggable-flatlist calls a deprecated API.
+const KNOWN_WARNING_PATTERN = /scrollable node handle id|InteractionManager has been deprecated/;
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!KNOWN_WARNING_PATTERN.test(message)) printWarning(message, ...details);
+};

@@ -1,0 +1,77 @@
+import { screen } from "@testing-library/react-native";
+
+import { setConnected } from "../support/device";
+import {
+  listUniversityNames,
+  openList,
+  openProgramme,
+  pressButtons,
+} from "../support/interactions";
+import {
+  BALANCED_UNIVERSITY,
+  createSmallApi,
+  RANKED_PROGRAMMES,
+  RISKY_UNIVERSITY,
+  SAFE_PROGRAMME,
+  SAFE_UNIVERSITY,
+} from "../support/programmes";
+import {
+  createFailingApi,
+  launchApp,
+  renderApp,
+  restartApp,
+  seedUserData,
+} from "../support/render-app";
+import { buildList } from "../support/user-data";
+
+describe("a first launch offline", () => {
+  beforeEach(async () => {
+    setConnected(false);
+    await seedUserData({ lists: [buildList({ programmes: RANKED_PROGRAMMES })] });
+    await launchApp(createFailingApi());
+  });
+
+  test("blocks the calculator", async () => {
+    await pressButtons("Calculator");
+
+    expect(
+      await screen.findByRole("heading", { name: "Connect once to download score data" }),
+    ).toBeOnTheScreen();
+  });
+
+  test("shows the offline banner on Home", () => {
+    expect(screen.getByText(/^You are offline/)).toBeOnTheScreen();
+  });
+
+  test("leaves lists editable", async () => {
+    await openList();
+
+    await pressButtons(RISKY_UNIVERSITY, "Remove from list");
+
+    expect(listUniversityNames()).toEqual([BALANCED_UNIVERSITY, SAFE_UNIVERSITY]);
+  });
+
+  test("calls no entry discontinued", async () => {
+    await openList();
+
+    expect(screen.queryByText("No longer offered")).not.toBeOnTheScreen();
+  });
+});
+
+test("Home says that the catalogue is outdated when a newer one fails to download", async () => {
+  await renderApp();
+  const catalogueApi = createSmallApi({ examConfig: { catalogueVersion: "2026.2" } });
+  jest.spyOn(catalogueApi, "getCatalogue").mockRejectedValue(new Error("status 503"));
+
+  await restartApp({ catalogueApi });
+
+  expect(await screen.findByText(/^Your score data is outdated/)).toBeOnTheScreen();
+});
+
+test("a sample catalogue is labelled where programmes show", async () => {
+  await renderApp({ catalogueApi: createSmallApi({ examConfig: { isSample: true } }) });
+
+  await openProgramme(SAFE_PROGRAMME);
+
+  expect(screen.getByText(/^Sample data/)).toBeOnTheScreen();
+});
