@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { MAX_FIGURE_FONT_SCALE } from "@/theme";
+
 import { AppText } from "./AppText";
 
 export function Figure({ label, value }: { label: string; value: string }) {
@@ -8,7 +10,9 @@ export function Figure({ label, value }: { label: string; value: string }) {
       <AppText variant="small" color="secondaryText">
         {label}
       </AppText>
-      <AppText variant="title">{value}</AppText>
+      <AppText variant="title" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
+        {value}
+      </AppText>
     </View>
   );
 }

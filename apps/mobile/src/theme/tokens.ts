@@ -18,7 +18,7 @@ export const MAX_PANEL_WIDTH = 560;
 
 export const MAX_FONT_SCALE = 2;
 
-/** For text that cannot wrap, such as table columns, chart labels and tab labels. */
+/** For text that cannot wrap, such as figures, table columns and tile titles. */
 export const MAX_FIGURE_FONT_SCALE = 1.15;
 
 // Android ignores fontWeight on a loaded font, so each weight is a family of its own.

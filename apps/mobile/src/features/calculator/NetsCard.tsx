@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
@@ -46,14 +47,14 @@ function NetRow({ subject, answer }: { subject: Subject; answer: Answer }) {
   const { getSubjectName } = useCalculationLabels();
   return (
     <Column gap="xs" accessible>
-      <Row>
-        <Column fill>
-          <AppText>{getSubjectName(subject)}</AppText>
-        </Column>
-        <AppText variant="small" color="secondaryText">
-          {t("calculator.answerCounts", answer)}
-        </AppText>
-        <AppText variant="strong">{formatDecimal(calculateNet(answer))}</AppText>
+      <Row wrap gap="xxs">
+        <AppText>{getSubjectName(subject)}</AppText>
+        <Row style={styles.figures}>
+          <AppText variant="small" color="secondaryText">
+            {t("calculator.answerCounts", answer)}
+          </AppText>
+          <AppText variant="strong">{formatDecimal(calculateNet(answer))}</AppText>
+        </Row>
       </Row>
       <SegmentBar
         total={subject.questionCount}
@@ -65,3 +66,7 @@ function NetRow({ subject, answer }: { subject: Subject; answer: Answer }) {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  figures: { marginLeft: "auto" },
+});

@@ -4,7 +4,7 @@ import { AppText } from "@/components/AppText";
 import { PressableCard } from "@/components/Card";
 import { IconTile } from "@/components/Icon";
 import type { LabelRowProps } from "@/components/LabelRow";
-import { spacing } from "@/theme";
+import { MAX_FIGURE_FONT_SCALE, spacing } from "@/theme";
 
 export function HomeTile({
   icon,
@@ -22,7 +22,9 @@ export function HomeTile({
     >
       <IconTile name={icon} accent={accent} />
       <View>
-        <AppText variant="strong">{title}</AppText>
+        <AppText variant="strong" maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}>
+          {title}
+        </AppText>
         <AppText variant="caption" color="secondaryText">
           {description}
         </AppText>
