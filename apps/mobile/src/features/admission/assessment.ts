@@ -15,7 +15,13 @@ export type Assessment =
   | { status: "discontinued" | "rankNeeded" | "new"; band?: undefined }
   | { status: "ineligible"; band?: undefined; minRankRequirement: number }
   | { status: "unfilled"; band: "safe" }
-  | { status: "ranked"; band: RiskBand; riskRatio: number; probability: number | undefined };
+  | {
+      status: "ranked";
+      band: RiskBand;
+      programme: Programme;
+      riskRatio: number;
+      probability: number | undefined;
+    };
 
 function getRiskBand(riskRatio: number): RiskBand {
   if (riskRatio <= MAX_SAFE_RATIO) return "safe";
@@ -41,7 +47,7 @@ export function assessProgramme(
 
   const riskRatio = rank / latestYear.minRank;
   const probability = forecast && calculateAdmissionProbability(rank, forecast);
-  return { status: "ranked", band: getRiskBand(riskRatio), riskRatio, probability };
+  return { status: "ranked", band: getRiskBand(riskRatio), programme, riskRatio, probability };
 }
 
 /** Undefined for a programme that has no forecast or no band by rank. */

@@ -1,5 +1,5 @@
 import type { Programme } from "@/features/catalogue/types";
-import { groupBy, takeSmallest } from "@/lib/arrays";
+import { takeSmallest } from "@/lib/arrays";
 
 const MIN_PREFERRED_RATIO = 0.4;
 const MAX_PREFERRED_RATIO = 1.5;
@@ -9,25 +9,28 @@ export interface RankedProgramme {
   riskRatio: number;
 }
 
-/** Splits the ratios into `count` equal intervals, and takes the most selective of each in turn. */
+/** Splits the ratios into `count` equal intervals, and takes the most selective of each. */
 function pickEvenly(candidates: RankedProgramme[], count: number): RankedProgramme[] {
-  const ratios = candidates.map(({ riskRatio }) => riskRatio);
-  const minRatio = ratios.reduce((min, ratio) => (ratio < min ? ratio : min));
-  const maxRatio = ratios.reduce((max, ratio) => (ratio > max ? ratio : max));
+  let minRatio = Infinity;
+  let maxRatio = 0;
+  for (const { riskRatio } of candidates) {
+    if (riskRatio < minRatio) minRatio = riskRatio;
+    if (riskRatio > maxRatio) maxRatio = riskRatio;
+  }
   const intervalWidth = (maxRatio - minRatio) / count || 1;
-  const intervals = groupBy(candidates, ({ riskRatio }) =>
-    Math.min(Math.floor((maxRatio - riskRatio) / intervalWidth), count - 1),
-  );
 
-  // Every interval gives one pick, so none can be asked for more than the rest.
-  const maxPickCount = count - intervals.size + 1;
-  const turns = [...intervals].flatMap(([intervalIndex, members]) =>
-    takeSmallest(members, maxPickCount, ({ riskRatio }) => -riskRatio).map((candidate, round) => ({
-      candidate,
-      order: round * count + intervalIndex,
-    })),
-  );
-  return takeSmallest(turns, count, ({ order }) => order).map(({ candidate }) => candidate);
+  const picksByInterval: (RankedProgramme | undefined)[] = Array.from({ length: count });
+  for (const candidate of candidates) {
+    const { riskRatio } = candidate;
+    const index = Math.min(Math.floor((maxRatio - riskRatio) / intervalWidth), count - 1);
+    if (riskRatio > (picksByInterval[index]?.riskRatio ?? 0)) picksByInterval[index] = candidate;
+  }
+  const picks = picksByInterval.filter((pick) => pick !== undefined);
+  if (picks.length === count) return picks;
+
+  // Some intervals were empty, so the missing picks are spread over the other candidates.
+  const otherCandidates = candidates.filter((candidate) => !picks.includes(candidate));
+  return picks.concat(pickEvenly(otherCandidates, count - picks.length));
 }
 
 function isPreferred({ riskRatio }: RankedProgramme): boolean {

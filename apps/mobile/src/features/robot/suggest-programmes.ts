@@ -50,7 +50,7 @@ export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): Band
     if (assessment.status === "unfilled") unfilledProgrammes.push(programme);
     if (assessment.status !== "ranked") continue;
     if (assessment.band === "safe" && !isLikely(assessment, minSafeProbability)) continue;
-    rankedByBand[assessment.band].push({ programme, riskRatio: assessment.riskRatio });
+    rankedByBand[assessment.band].push(assessment);
   }
 
   return RISK_BANDS.filter((band) => bandCounts[band] > 0).map((band) => {
