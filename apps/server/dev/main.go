@@ -63,11 +63,11 @@ func runServer(ctx context.Context, shouldReset bool, programmeCount int) error 
 	if err != nil {
 		return err
 	}
-	settings, err := prepareDatabase(ctx, shouldReset)
+	databaseURL, err := prepareDatabase(ctx, shouldReset)
 	if err != nil {
 		return err
 	}
-	repository, err := postgres.Open(settings.DatabaseURL)
+	repository, err := postgres.Open(databaseURL)
 	if err != nil {
 		return err
 	}
@@ -75,7 +75,7 @@ func runServer(ctx context.Context, shouldReset bool, programmeCount int) error 
 	if err := seedDatabase(ctx, repository, release, os.Stdout); err != nil {
 		return err
 	}
-	return httpapi.Serve(ctx, settings.HTTPAddress, repository)
+	return httpapi.Serve(ctx, config.GetHTTPAddress(), repository)
 }
 
 func buildSeedRelease(programmeCount int) (*catalogue.Release, error) {
@@ -89,24 +89,18 @@ func buildSeedRelease(programmeCount int) (*catalogue.Release, error) {
 	return publishing.BuildRelease(generated)
 }
 
-// prepareDatabase creates the development database, and returns the server's settings with its URL.
-func prepareDatabase(ctx context.Context, shouldReset bool) (config.Config, error) {
+// prepareDatabase creates the development database, and returns its URL.
+func prepareDatabase(ctx context.Context, shouldReset bool) (string, error) {
 	database, err := admin.ResolveDatabase("DATABASE_URL", "siram_dev")
 	if err != nil {
-		return config.Config{}, err
+		return "", err
 	}
 	if shouldReset {
 		if err := database.Drop(ctx); err != nil {
-			return config.Config{}, err
+			return "", err
 		}
 	}
-	if err := database.CreateIfMissing(ctx); err != nil {
-		return config.Config{}, err
-	}
-	if err := os.Setenv("DATABASE_URL", database.URL()); err != nil {
-		return config.Config{}, err
-	}
-	return config.LoadConfig()
+	return database.URL(), database.CreateIfMissing(ctx)
 }
 
 func seedDatabase(ctx context.Context, repository *postgres.Repository, release *catalogue.Release, output io.Writer) error {

@@ -5,16 +5,16 @@ import (
 	"siram/internal/postgres"
 )
 
-// runWithRepository calls action with the settings and the repository at their DATABASE_URL.
-func runWithRepository(action func(config.Config, *postgres.Repository) error) error {
-	settings, err := config.LoadConfig()
+// runWithRepository calls action with the repository at DATABASE_URL.
+func runWithRepository(action func(*postgres.Repository) error) error {
+	databaseURL, err := config.RequireDatabaseURL()
 	if err != nil {
 		return err
 	}
-	repository, err := postgres.Open(settings.DatabaseURL)
+	repository, err := postgres.Open(databaseURL)
 	if err != nil {
 		return err
 	}
 	defer repository.Close()
-	return action(settings, repository)
+	return action(repository)
 }

@@ -5,7 +5,6 @@ import (
 
 	"github.com/spf13/cobra"
 
-	"siram/internal/config"
 	"siram/internal/postgres"
 )
 
@@ -15,7 +14,7 @@ func newMigrateCommand() *cobra.Command {
 		Short: "Apply pending migrations to DATABASE_URL",
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
-			return runWithRepository(func(_ config.Config, repository *postgres.Repository) error {
+			return runWithRepository(func(repository *postgres.Repository) error {
 				appliedCount, err := repository.Migrate(command.Context())
 				if err != nil {
 					return err

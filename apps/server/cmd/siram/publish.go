@@ -5,7 +5,6 @@ import (
 
 	"github.com/spf13/cobra"
 
-	"siram/internal/config"
 	"siram/internal/postgres"
 	"siram/internal/publishing"
 )
@@ -21,7 +20,7 @@ func newPublishCommand() *cobra.Command {
 			if err != nil {
 				return err
 			}
-			return runWithRepository(func(_ config.Config, repository *postgres.Repository) error {
+			return runWithRepository(func(repository *postgres.Repository) error {
 				if err := repository.Publish(command.Context(), release); err != nil {
 					return err
 				}

@@ -17,8 +17,8 @@ func newServeCommand() *cobra.Command {
 		Args:  cobra.NoArgs,
 		RunE: func(command *cobra.Command, _ []string) error {
 			slog.SetDefault(slog.New(slog.NewJSONHandler(command.ErrOrStderr(), nil)))
-			return runWithRepository(func(settings config.Config, repository *postgres.Repository) error {
-				return httpapi.Serve(command.Context(), settings.HTTPAddress, repository)
+			return runWithRepository(func(repository *postgres.Repository) error {
+				return httpapi.Serve(command.Context(), config.GetHTTPAddress(), repository)
 			})
 		},
 	}

@@ -5,8 +5,6 @@ import (
 	"math"
 	"slices"
 
-	"github.com/samber/lo"
-
 	"siram/internal/catalogue"
 )
 
@@ -50,8 +48,8 @@ func (g *generator) drawHistory(programme catalogue.Programme, demandRank float6
 
 // listDistributions returns scoreType's distributions up to the data year, ascending by year.
 func (g *generator) listDistributions(scoreType catalogue.ScoreType) []catalogue.RankTable {
-	distributions := lo.Filter(g.catalogue.Distributions, func(distribution catalogue.RankTable, _ int) bool {
-		return distribution.ScoreType == scoreType && distribution.Year <= g.catalogue.ExamConfig.DataYear
+	distributions := slices.DeleteFunc(slices.Clone(g.catalogue.Distributions), func(distribution catalogue.RankTable) bool {
+		return distribution.ScoreType != scoreType || distribution.Year > g.catalogue.ExamConfig.DataYear
 	})
 	slices.SortFunc(distributions, func(a, b catalogue.RankTable) int { return cmp.Compare(a.Year, b.Year) })
 	return distributions
@@ -62,7 +60,10 @@ func (g *generator) drawResult(
 	programme catalogue.Programme, distribution catalogue.RankTable, quota, demandRank int,
 ) catalogue.ProgrammeYear {
 	candidateCount := distribution.Points[len(distribution.Points)-1].Rank
-	rankLimit := min(lo.FromPtrOr(programme.MinRankRequirement, candidateCount), candidateCount*7/10)
+	rankLimit := candidateCount * 7 / 10
+	if programme.MinRankRequirement != nil {
+		rankLimit = min(rankLimit, *programme.MinRankRequirement)
+	}
 	row := catalogue.ProgrammeYear{Year: distribution.Year, Quota: &quota}
 	if demandRank > rankLimit {
 		row.Filled = new(max(0, quota*(2*rankLimit-demandRank)/rankLimit))

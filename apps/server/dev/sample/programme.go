@@ -3,7 +3,6 @@ package sample
 import (
 	"fmt"
 	"math"
-	"slices"
 
 	"golang.org/x/text/language"
 	"golang.org/x/text/message"
@@ -49,10 +48,13 @@ func (o offering) estimateDemandRank(universityPercentile float64) float64 {
 type variant struct {
 	qualifier     string
 	conditionCode string
+	restriction   catalogue.Restriction // One that no condition code imposes.
 	modify        func(*catalogue.Programme)
 }
 
-var englishVariant = variant{"İngilizce", "22", func(p *catalogue.Programme) { p.Language = "İngilizce" }}
+var englishVariant = variant{
+	qualifier: "İngilizce", conditionCode: "22", modify: func(p *catalogue.Programme) { p.Language = "İngilizce" },
+}
 
 var variants = []variant{
 	{qualifier: "KKTC Uyruklu", conditionCode: "5"},
@@ -62,7 +64,7 @@ var variants = []variant{
 	{qualifier: "İçişleri Bakanlığı Adına", conditionCode: "59"},
 	{conditionCode: "132"},
 	{qualifier: "Almanca", conditionCode: "245", modify: func(p *catalogue.Programme) { p.Language = "Almanca" }},
-	{qualifier: "M.T.O.K.", modify: func(p *catalogue.Programme) { p.Restrictions = []catalogue.Restriction{catalogue.RestrictionMTOK} }},
+	{qualifier: "M.T.O.K.", restriction: catalogue.RestrictionMTOK},
 	{qualifier: "İÖ", modify: func(p *catalogue.Programme) { p.EducationType = catalogue.EducationTypeEvening }},
 	{qualifier: "Açıköğretim", modify: func(p *catalogue.Programme) { p.EducationType = catalogue.EducationTypeOpen }},
 	{qualifier: "Uzaktan Öğretim", modify: func(p *catalogue.Programme) { p.EducationType = catalogue.EducationTypeDistance }},
@@ -87,15 +89,24 @@ func (g *generator) buildProgramme(code string, university catalogue.University,
 		DurationYears:  new(o.faculty.durationYears),
 		EducationType:  catalogue.EducationTypeFormal,
 	}
-	// Regulated professions take no variant: there is no open-education medicine.
-	if index := len(g.catalogue.Programmes); index%variantInterval == 0 && o.faculty.conditionCode == "" {
-		variants[index/variantInterval%len(variants)].applyTo(&programme)
-	} else if o.faculty.scoreType != catalogue.ScoreTypeTYT && g.drawBoolean(0.2) {
-		englishVariant.applyTo(&programme)
-	}
+	drawnVariant := g.drawVariant(o.faculty)
+	drawnVariant.applyTo(&programme)
 	variant{qualifier: o.tuitionLevel.qualifier, conditionCode: o.faculty.conditionCode}.applyTo(&programme)
-	applyConditionRules(&programme, g.catalogue.ConditionRules)
+	programme.SetConditions(programme.ConditionCodes, g.catalogue.ConditionRules)
+	programme.AddRestriction(drawnVariant.restriction)
 	return programme
+}
+
+// drawVariant returns the next programme's variant. For most it is the zero value, which changes nothing.
+func (g *generator) drawVariant(faculty faculty) variant {
+	// Regulated professions take no uncommon variant: there is no open-education medicine.
+	if index := len(g.catalogue.Programmes); index%variantInterval == 0 && faculty.conditionCode == "" {
+		return variants[index/variantInterval%len(variants)]
+	}
+	if faculty.scoreType != catalogue.ScoreTypeTYT && g.drawBoolean(0.2) {
+		return englishVariant
+	}
+	return variant{}
 }
 
 func (v variant) applyTo(programme *catalogue.Programme) {
@@ -107,19 +118,6 @@ func (v variant) applyTo(programme *catalogue.Programme) {
 	}
 	if v.modify != nil {
 		v.modify(programme)
-	}
-}
-
-func applyConditionRules(programme *catalogue.Programme, rules []catalogue.ConditionRule) {
-	for _, rule := range rules {
-		if !slices.Contains(programme.ConditionCodes, rule.Code) {
-			continue
-		}
-		if rule.MinRankRequirement != nil {
-			programme.MinRankRequirement = rule.MinRankRequirement
-		} else {
-			programme.Restrictions = append(programme.Restrictions, rule.Restriction)
-		}
 	}
 }
 

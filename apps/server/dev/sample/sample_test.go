@@ -4,7 +4,6 @@ import (
 	"slices"
 	"testing"
 
-	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -49,7 +48,10 @@ func TestSampleRejectsProgrammeCountOutOfRange(t *testing.T) {
 func TestSampleCoversEveryUniversity(t *testing.T) {
 	generated := generateSample(t, 1000)
 
-	countsByUniversity := lo.CountValuesBy(generated.Programmes, func(p catalogue.Programme) string { return p.UniversityCode })
+	countsByUniversity := map[string]int{}
+	for _, programme := range generated.Programmes {
+		countsByUniversity[programme.UniversityCode]++
+	}
 
 	assert.Len(t, countsByUniversity, len(generated.Universities))
 }
@@ -76,10 +78,11 @@ func TestSampleCoversEveryEnumValue(t *testing.T) {
 func TestSampleCoversEveryHistoryCase(t *testing.T) {
 	type row = catalogue.ProgrammeYear
 	generated := generateSample(t, 1000)
-	latestRows := lo.Map(generated.Programmes, func(programme catalogue.Programme, _ int) row {
+	var latestRows []row
+	for _, programme := range generated.Programmes {
 		latest, _ := programme.FindYear(generated.ExamConfig.DataYear)
-		return latest
-	})
+		latestRows = append(latestRows, latest)
+	}
 
 	for name, isCase := range map[string]func(row) bool{
 		"new programme":  func(r row) bool { return r.Year == 0 },

@@ -86,49 +86,12 @@ type Condition struct {
 	Text string
 }
 
-// Programme is one entry that a candidate can list. An empty string or nil pointer is an unknown value.
-type Programme struct {
-	Code               string
-	UniversityCode     string
-	Name               string
-	Department         string
-	Faculty            string
-	City               string
-	ScoreType          ScoreType
-	Tuition            Tuition
-	Language           string
-	DurationYears      *int
-	EducationType      EducationType
-	MinRankRequirement *int
-	Restrictions       []Restriction
-	ConditionCodes     []string
-	PreviousCode       string
-	// History is ascending by year. A row for DataYear+1 holds only the upcoming quota.
-	History []ProgrammeYear
-}
-
-// ProgrammeYear is a programme's general quota and first-round result in one year.
-type ProgrammeYear struct {
-	Year            int
-	MinScore        *float64
-	MinRank         *int // Nil when the programme did not fill.
-	Quota           *int
-	Filled          *int
-	IsRankEstimated bool
-}
-
-// Forecast is the log-logistic distribution of a programme's next cut-off rank.
-type Forecast struct {
-	CutoffRank    int
-	LogisticScale float64
-}
-
-// FindYear returns the history row of year, and whether the programme has one.
-func (p *Programme) FindYear(year int) (ProgrammeYear, bool) {
-	for _, row := range p.History {
-		if row.Year == year {
-			return row, true
+// FindDistribution returns the score distribution of year and scoreType, and whether the catalogue has one.
+func (c *Catalogue) FindDistribution(year int, scoreType ScoreType) (RankTable, bool) {
+	for _, distribution := range c.Distributions {
+		if distribution.Year == year && distribution.ScoreType == scoreType {
+			return distribution, true
 		}
 	}
-	return ProgrammeYear{}, false
+	return RankTable{}, false
 }

@@ -13,10 +13,7 @@ const (
 )
 
 // ScoreTypes lists every ScoreType.
-var ScoreTypes = []ScoreType{
-	ScoreTypeSAY, ScoreTypeEA, ScoreTypeSOZ, ScoreTypeDIL,
-	ScoreTypeTYT,
-}
+var ScoreTypes = []ScoreType{ScoreTypeSAY, ScoreTypeEA, ScoreTypeSOZ, ScoreTypeDIL, ScoreTypeTYT}
 
 // Session is one sitting of the exam.
 type Session string
@@ -29,9 +26,7 @@ const (
 )
 
 // Sessions lists every Session.
-var Sessions = []Session{
-	SessionTYT, SessionAYT, SessionYDT,
-}
+var Sessions = []Session{SessionTYT, SessionAYT, SessionYDT}
 
 // UniversityKind is the legal status of a university.
 type UniversityKind string
@@ -63,10 +58,7 @@ const (
 )
 
 // Tuitions lists every Tuition.
-var Tuitions = []Tuition{
-	TuitionFree, TuitionFull, TuitionP25, TuitionP50,
-	TuitionP75, TuitionScholarship,
-}
+var Tuitions = []Tuition{TuitionFree, TuitionFull, TuitionP25, TuitionP50, TuitionP75, TuitionScholarship}
 
 // EducationType is how a programme is taught.
 type EducationType string

@@ -9,13 +9,13 @@ import (
 // interpolationTolerance is the largest relative rank error that dropping a point may cause.
 const interpolationTolerance = 0.002
 
-// topPoint is the highest placement score: a raw score of 500 plus a diploma contribution of 60.
-var topPoint = RankPoint{Score: 560, Rank: 1}
+// TopRankPoint is the highest placement score: a raw score of 500 plus a diploma contribution of 60.
+var TopRankPoint = RankPoint{Score: 560, Rank: 1}
 
 // buildRankTable refines a distribution, which has a point only every 20 score points, with programmes' cut-offs.
 // The result is strictly descending by score and strictly ascending by rank.
 func buildRankTable(distribution RankTable, cutoffs []RankPoint) RankTable {
-	points := append([]RankPoint{topPoint}, distribution.Points...)
+	points := append([]RankPoint{TopRankPoint}, distribution.Points...)
 	for _, cutoff := range cutoffs {
 		if !slices.ContainsFunc(distribution.Points, cutoff.contradicts) {
 			points = append(points, cutoff)

@@ -60,10 +60,10 @@ func (c *Catalogue) releaseProgramme(programme Programme, forecasts map[string]F
 	released.History = slices.DeleteFunc(slices.Clone(programme.History), func(row ProgrammeYear) bool {
 		return !c.isReleasedYear(row.Year)
 	})
-	if upcoming, found := programme.FindYear(c.ExamConfig.DataYear + 1); found {
+	if upcoming, isFound := programme.FindYear(c.ExamConfig.DataYear + 1); isFound {
 		released.UpcomingQuota = upcoming.Quota
 	}
-	if forecast, found := forecasts[programme.Code]; found {
+	if forecast, isFound := forecasts[programme.Code]; isFound {
 		released.Forecast = &forecast
 	}
 	return released
@@ -79,8 +79,8 @@ func (c *Catalogue) listOfficialCutoffs(year int, scoreType ScoreType) []RankPoi
 		if programme.ScoreType != scoreType {
 			continue
 		}
-		row, found := programme.FindYear(year)
-		if found && row.MinScore != nil && row.MinRank != nil && !row.IsRankEstimated {
+		row, isFound := programme.FindYear(year)
+		if isFound && row.MinScore != nil && row.MinRank != nil && !row.IsRankEstimated {
 			cutoffs = append(cutoffs, RankPoint{Score: *row.MinScore, Rank: *row.MinRank})
 		}
 	}

@@ -28,10 +28,8 @@ func (c *Catalogue) requireCoefficients(scoreType ScoreType) error {
 }
 
 func (c *Catalogue) requireDistribution(scoreType ScoreType) error {
-	for _, distribution := range c.Distributions {
-		if distribution.Year == c.ExamConfig.DataYear && distribution.ScoreType == scoreType {
-			return nil
-		}
+	if _, isFound := c.FindDistribution(c.ExamConfig.DataYear, scoreType); isFound {
+		return nil
 	}
 	return fmt.Errorf("score_distribution.csv: data_year %d has no rows for score_type %s", c.ExamConfig.DataYear, scoreType)
 }

@@ -1,15 +1,23 @@
-// Package config reads the server's settings from environment variables.
+// Package config reads the environment variables that docs/deployment.md describes.
 package config
 
-import "github.com/caarlos0/env/v11"
+import (
+	"cmp"
+	"errors"
+	"os"
+)
 
-// Config holds the settings that docs/deployment.md describes.
-type Config struct {
-	DatabaseURL string `env:"DATABASE_URL,notEmpty"`
-	HTTPAddress string `env:"HTTP_ADDRESS" envDefault:":8080"`
+// RequireDatabaseURL returns DATABASE_URL, which has no default.
+func RequireDatabaseURL() (string, error) {
+	databaseURL := os.Getenv("DATABASE_URL")
+	if databaseURL == "" {
+		return "", errors.New(`environment variable "DATABASE_URL" should not be empty; ` +
+			"set it to postgres://USER:PASSWORD@HOST:5432/DATABASE")
+	}
+	return databaseURL, nil
 }
 
-// LoadConfig reads the process environment.
-func LoadConfig() (Config, error) {
-	return env.ParseAs[Config]()
+// GetHTTPAddress returns HTTP_ADDRESS or its default.
+func GetHTTPAddress() string {
+	return cmp.Or(os.Getenv("HTTP_ADDRESS"), ":8080")
 }

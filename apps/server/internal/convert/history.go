@@ -7,7 +7,6 @@ import (
 
 	"siram/internal/catalogue"
 	"siram/internal/osym"
-	"siram/internal/placement"
 )
 
 // history is a programme's rows by year.
@@ -58,7 +57,7 @@ func (h history) applyPreviousResult(year int, guide *osym.Row) {
 	}
 	row.Year = year // Even without values, the row tells an unfilled programme from a new one.
 	row.MinScore = cmp.Or(guide.PreviousScore, row.MinScore)
-	if guide.PreviousRank != nil && !placement.HasVacancies(row) {
+	if guide.PreviousRank != nil && !row.HasVacancies() {
 		row.MinRank, row.IsRankEstimated = guide.PreviousRank, false
 	}
 	h[year] = row
@@ -68,7 +67,7 @@ func (h history) applyPreviousResult(year int, guide *osym.Row) {
 func (h history) applyResult(year int, result *osym.Row) {
 	known := h[year]
 	row := catalogue.ProgrammeYear{Year: year, MinScore: result.MinScore, Quota: result.Quota, Filled: result.PlacedCount}
-	if row.MinScore != nil && !placement.HasVacancies(row) {
+	if row.MinScore != nil && !row.HasVacancies() {
 		row.MinRank, row.IsRankEstimated = known.MinRank, known.IsRankEstimated
 	}
 	h[year] = row

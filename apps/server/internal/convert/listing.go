@@ -7,7 +7,6 @@ import (
 
 	"siram/internal/catalogue"
 	"siram/internal/osym"
-	"siram/internal/placement"
 )
 
 // listing is the programmes of one year, under that year's codes.
@@ -98,7 +97,7 @@ func (l listing) listOfferedEntries() []*entry {
 	switch {
 	case slices.ContainsFunc(entries, func(e *entry) bool { return e.result != nil }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.result == nil })
-	case slices.ContainsFunc(entries, func(e *entry) bool { return placement.HasResult(e.getInputRow(l.year)) }):
+	case slices.ContainsFunc(entries, func(e *entry) bool { return e.getInputRow(l.year).HasResult() }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.input == nil })
 	case slices.ContainsFunc(entries, func(e *entry) bool { return e.guide != nil }):
 		return slices.DeleteFunc(entries, func(e *entry) bool { return e.guide == nil })

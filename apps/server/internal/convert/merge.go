@@ -7,7 +7,6 @@ import (
 
 	"siram/internal/catalogue"
 	"siram/internal/osym"
-	"siram/internal/placement"
 )
 
 // mergeTables returns the catalogue that results from adding tables to input, which it does not modify.
@@ -33,10 +32,10 @@ func mergeTables(input *catalogue.Catalogue, tables []osym.Table) (*catalogue.Ca
 	output.Universities = slices.Concat(input.Universities, newUniversities)
 	output.Programmes = buildProgrammes(offered, output.Universities, input.ConditionRules)
 	output.Departments = slices.Concat(input.Departments, findNewDepartments(input.Departments, output.Programmes))
-	estimateRanks(output.Programmes, output.Distributions)
+	estimateRanks(&output)
 
 	// With a data year that has no results, every programme would be shown as unfilled, and so as safe.
-	resultYear := findNewestYear(output.Programmes, placement.HasResult)
+	resultYear := findNewestYear(output.Programmes, catalogue.ProgrammeYear.HasResult)
 	if resultYear == 0 {
 		return nil, nil, errors.New("no programme has a result in any year; add the placement results")
 	}

@@ -8,7 +8,6 @@ import (
 
 	"siram/internal/catalogue"
 	"siram/internal/osym"
-	"siram/internal/placement"
 )
 
 const maxListedCodeCount = 40
@@ -47,7 +46,7 @@ func listDistributionUpdates(output *catalogue.Catalogue) []string {
 }
 
 func listDataYearUpdates(output *catalogue.Catalogue) []string {
-	resultYear := findNewestYear(output.Programmes, placement.HasResult)
+	resultYear := findNewestYear(output.Programmes, catalogue.ProgrammeYear.HasResult)
 	if resultYear == output.ExamConfig.DataYear {
 		return nil
 	}

@@ -1,8 +1,6 @@
 package convert
 
 import (
-	"slices"
-
 	"siram/internal/catalogue"
 	"siram/internal/osym"
 )
@@ -10,10 +8,9 @@ import (
 // buildProgrammes returns one programme for each of entries, in the same order.
 func buildProgrammes(entries []*entry, universities []catalogue.University, rules []catalogue.ConditionRule) []catalogue.Programme {
 	universitiesByCode := indexUniversities(universities)
-	rulesByCode := indexBy(rules, func(rule catalogue.ConditionRule) string { return rule.Code })
 	programmes := make([]catalogue.Programme, len(entries))
 	for index, e := range entries {
-		programmes[index] = buildProgramme(e, universitiesByCode[e.universityCode], rulesByCode)
+		programmes[index] = buildProgramme(e, universitiesByCode[e.universityCode], rules)
 	}
 	for index, e := range entries {
 		if e.hasUnknownConditions() {
@@ -23,7 +20,7 @@ func buildProgrammes(entries []*entry, universities []catalogue.University, rule
 	return programmes
 }
 
-func buildProgramme(e *entry, university catalogue.University, rules map[string]catalogue.ConditionRule) catalogue.Programme {
+func buildProgramme(e *entry, university catalogue.University, rules []catalogue.ConditionRule) catalogue.Programme {
 	programme := catalogue.Programme{City: university.City}
 	if input := e.findInput(); input != nil {
 		programme = *input
@@ -37,10 +34,10 @@ func buildProgramme(e *entry, university catalogue.University, rules map[string]
 	}
 	if e.guide != nil {
 		programme.DurationYears = e.guide.DurationYears
-		applyConditions(&programme, e.guide.ConditionCodes, rules)
+		programme.SetConditions(e.guide.ConditionCodes, rules)
 	}
 	for _, restriction := range osym.ParseProgrammeName(programme.Name, university.Kind).Restrictions {
-		addRestriction(&programme, restriction)
+		programme.AddRestriction(restriction)
 	}
 	programme.Code, programme.UniversityCode, programme.ScoreType = e.code, e.universityCode, e.scoreType
 	if e.isRenumbered() {
@@ -75,27 +72,6 @@ func applyName(programme *catalogue.Programme, row *osym.Row, universityKind cat
 	}
 }
 
-// applyConditions derives the restrictions and the strictest rank requirement from codes.
-func applyConditions(programme *catalogue.Programme, codes []string, rules map[string]catalogue.ConditionRule) {
-	programme.ConditionCodes, programme.MinRankRequirement, programme.Restrictions = codes, nil, nil
-	for _, code := range codes {
-		rule := rules[code]
-		if rule.MinRankRequirement != nil &&
-			(programme.MinRankRequirement == nil || *rule.MinRankRequirement < *programme.MinRankRequirement) {
-			programme.MinRankRequirement = rule.MinRankRequirement
-		}
-		if rule.Restriction != "" {
-			addRestriction(programme, rule.Restriction)
-		}
-	}
-}
-
-func addRestriction(programme *catalogue.Programme, restriction catalogue.Restriction) {
-	if !slices.Contains(programme.Restrictions, restriction) {
-		programme.Restrictions = slices.Concat(programme.Restrictions, []catalogue.Restriction{restriction})
-	}
-}
-
 // isRenumbered reports a change from the code that users' saved lists can hold: last year's or the input's.
 func (e *entry) isRenumbered() bool {
 	previous := e.predecessor
@@ -110,7 +86,7 @@ func (e *entry) hasUnknownConditions() bool {
 // findDepartmentRequirement returns the rank requirement that holds for every programme of department
 // whose conditions are known, such as the national one for law, or nil.
 func findDepartmentRequirement(programmes []catalogue.Programme, entries []*entry, department string) *int {
-	var loosest *int
+	var maxRequirement *int
 	for index, programme := range programmes {
 		if programme.Department != department || entries[index].hasUnknownConditions() {
 			continue
@@ -118,9 +94,9 @@ func findDepartmentRequirement(programmes []catalogue.Programme, entries []*entr
 		if programme.MinRankRequirement == nil {
 			return nil
 		}
-		if loosest == nil || *programme.MinRankRequirement > *loosest {
-			loosest = programme.MinRankRequirement
+		if maxRequirement == nil || *programme.MinRankRequirement > *maxRequirement {
+			maxRequirement = programme.MinRankRequirement
 		}
 	}
-	return loosest
+	return maxRequirement
 }

@@ -5,22 +5,18 @@ import (
 	"slices"
 
 	"siram/internal/catalogue"
-	"siram/internal/placement"
 )
-
-// topPoint extends a distribution, which starts at 550, to the highest placement score.
-var topPoint = catalogue.RankPoint{Score: 560, Rank: 1}
 
 // estimateRanks gives each filled programme without an official rank an estimated one.
 // It recomputes earlier estimates, so that a corrected distribution takes effect.
-func estimateRanks(programmes []catalogue.Programme, distributions []catalogue.RankTable) {
-	for _, programme := range programmes {
+func estimateRanks(c *catalogue.Catalogue) {
+	for _, programme := range c.Programmes {
 		for index, row := range programme.History {
 			if !needsEstimate(row) {
 				continue
 			}
-			if points := findDistribution(distributions, row.Year, programme.ScoreType); points != nil {
-				programme.History[index].MinRank = new(interpolateRank(points, *row.MinScore))
+			if distribution, isFound := c.FindDistribution(row.Year, programme.ScoreType); isFound {
+				programme.History[index].MinRank = new(interpolateRank(distribution.Points, *row.MinScore))
 				programme.History[index].IsRankEstimated = true
 			}
 		}
@@ -28,23 +24,15 @@ func estimateRanks(programmes []catalogue.Programme, distributions []catalogue.R
 }
 
 func needsEstimate(row catalogue.ProgrammeYear) bool {
-	return placement.IsFilled(row) && (row.MinRank == nil || row.IsRankEstimated)
-}
-
-func findDistribution(distributions []catalogue.RankTable, year int, scoreType catalogue.ScoreType) []catalogue.RankPoint {
-	for _, distribution := range distributions {
-		if distribution.Year == year && distribution.ScoreType == scoreType {
-			return distribution.Points
-		}
-	}
-	return nil
+	return row.IsFilled() && (row.MinRank == nil || row.IsRankEstimated)
 }
 
 // interpolateRank interpolates the logarithm of the rank, because the count of candidates
 // grows almost exponentially between two points of a distribution.
 func interpolateRank(points []catalogue.RankPoint, score float64) int {
-	if points[0].Score < topPoint.Score {
-		points = slices.Concat([]catalogue.RankPoint{topPoint}, points)
+	// ÖSYM's distributions start below the highest placement score.
+	if points[0].Score < catalogue.TopRankPoint.Score {
+		points = slices.Concat([]catalogue.RankPoint{catalogue.TopRankPoint}, points)
 	}
 	lowerIndex := slices.IndexFunc(points, func(point catalogue.RankPoint) bool { return point.Score <= score })
 	switch lowerIndex {

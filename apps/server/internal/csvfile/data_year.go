@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"siram/internal/catalogue"
-	"siram/internal/placement"
 )
 
 // checkDataYearResults rejects a data_year that was raised before its results or ranks were
@@ -25,14 +24,14 @@ func checkDataYearResults(c *catalogue.Catalogue) error {
 			rowsByScoreType[programme.ScoreType] = append(rowsByScoreType[programme.ScoreType], result)
 		}
 	}
-	if len(allRows) > 0 && !slices.ContainsFunc(allRows, placement.HasResult) {
+	if len(allRows) > 0 && !slices.ContainsFunc(allRows, catalogue.ProgrammeYear.HasResult) {
 		return fmt.Errorf("data_year %d has quotas but no results; convert its placement results, or set data_year to %d",
 			dataYear, dataYear-1)
 	}
 	hasRank := func(result catalogue.ProgrammeYear) bool { return result.MinRank != nil }
 	for _, scoreType := range catalogue.ScoreTypes {
 		rows := rowsByScoreType[scoreType]
-		if slices.ContainsFunc(rows, placement.IsFilled) && !slices.ContainsFunc(rows, hasRank) {
+		if slices.ContainsFunc(rows, catalogue.ProgrammeYear.IsFilled) && !slices.ContainsFunc(rows, hasRank) {
 			return fmt.Errorf("no filled %s programme has a min_rank in data_year %d; add that year to %s, "+
 				"then run siram convert again", scoreType, dataYear, distributionSchema.fileName)
 		}

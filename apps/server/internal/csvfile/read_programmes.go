@@ -6,7 +6,6 @@ import (
 
 	"siram/internal/catalogue"
 	"siram/internal/number"
-	"siram/internal/placement"
 )
 
 func (d *directoryReader) readProgrammes() []catalogue.Programme {
@@ -77,7 +76,7 @@ func parseProgrammeYear(r *row, year int) catalogue.ProgrammeYear {
 	if result.IsRankEstimated && result.MinRank == nil {
 		r.rejectf("is_rank_estimated", "requires a min_rank")
 	}
-	if result.MinRank != nil && placement.HasVacancies(result) {
+	if result.MinRank != nil && result.HasVacancies() {
 		r.rejectf("min_rank", "must be blank, because filled %d is less than quota %d", *result.Filled, *result.Quota)
 	}
 	return result

@@ -7,7 +7,6 @@ import (
 	"fmt"
 	"slices"
 
-	"github.com/samber/lo"
 	"golang.org/x/text/collate"
 	"golang.org/x/text/language"
 
@@ -20,13 +19,13 @@ import (
 func Encode(release *catalogue.Release) ([]byte, error) {
 	document := api.CatalogueDocument{
 		ExamConfig:   convertExamConfig(release.ExamConfig),
-		Subjects:     lo.Map(release.Subjects, convertSubject),
-		Coefficients: lo.Map(release.Coefficients, convertCoefficients),
-		RankTables:   lo.Map(release.RankTables, convertRankTable),
-		Universities: lo.Map(release.Universities, convertUniversity),
-		Departments:  lo.Map(release.Departments, convertDepartment),
-		Conditions:   lo.Map(release.Conditions, convertCondition),
-		Programmes:   lo.Map(release.Programmes, convertProgramme),
+		Subjects:     convertAll(release.Subjects, convertSubject),
+		Coefficients: convertAll(release.Coefficients, convertCoefficients),
+		RankTables:   convertAll(release.RankTables, convertRankTable),
+		Universities: convertAll(release.Universities, convertUniversity),
+		Departments:  convertAll(release.Departments, convertDepartment),
+		Conditions:   convertAll(release.Conditions, convertCondition),
+		Programmes:   convertAll(release.Programmes, convertProgramme),
 	}
 	sortRecords(&document)
 	body, err := json.Marshal(document)

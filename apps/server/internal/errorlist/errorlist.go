@@ -22,11 +22,6 @@ func (l *List) Addf(format string, arguments ...any) {
 	}
 }
 
-// Len returns the number of errors added.
-func (l *List) Len() int {
-	return l.count
-}
-
 // Err returns the errors, one a line, or nil when the list is empty.
 func (l *List) Err() error {
 	err := errors.Join(l.reported...)

@@ -6,7 +6,6 @@ import (
 	"fmt"
 
 	"github.com/jackc/pgx/v5/pgconn"
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"siram/internal/catalogue"
@@ -48,52 +47,70 @@ func (r *Repository) LoadRelease(ctx context.Context, version string) (*catalogu
 			return nil, fmt.Errorf("load %s of version %s: %w", table.name, version, err)
 		}
 	}
-	return &catalogue.Release{
-		ExamConfig:   row.ExamConfig,
-		Subjects:     lo.Map(content.subjects, func(row subjectRow, _ int) catalogue.Subject { return row.Subject }),
-		Coefficients: content.buildCoefficients(),
-		RankTables:   content.buildRankTables(),
-		Universities: lo.Map(content.universities, buildUniversity),
-		Departments:  lo.Map(content.departments, buildDepartment),
-		Conditions:   lo.Map(content.conditions, func(row conditionRow, _ int) catalogue.Condition { return row.Condition }),
-		Programmes:   content.buildProgrammes(),
-	}, nil
+	return content.buildRelease(row.ExamConfig), nil
+}
+
+func (c *contentRows) buildRelease(examConfig catalogue.ExamConfig) *catalogue.Release {
+	release := &catalogue.Release{
+		ExamConfig:   examConfig,
+		Coefficients: c.buildCoefficients(),
+		RankTables:   c.buildRankTables(),
+		Programmes:   c.buildProgrammes(),
+	}
+	for _, row := range c.subjects {
+		release.Subjects = append(release.Subjects, row.Subject)
+	}
+	for _, row := range c.universities {
+		release.Universities = append(release.Universities,
+			catalogue.University{Code: row.Code, Name: row.Name, Kind: row.Kind, City: row.City, Aliases: row.Aliases})
+	}
+	for _, row := range c.departments {
+		release.Departments = append(release.Departments,
+			catalogue.Department{Name: row.Name, EnglishName: row.EnglishName.String, Aliases: row.Aliases})
+	}
+	for _, row := range c.conditions {
+		release.Conditions = append(release.Conditions, row.Condition)
+	}
+	return release
 }
 
 func (c *contentRows) buildCoefficients() []catalogue.Coefficients {
-	weightsByKey := lo.GroupBy(c.weights, func(row weightRow) scoringKey { return row.Key })
-	return lo.Map(c.coefficients, func(row coefficientsRow, _ int) catalogue.Coefficients {
+	coefficients := make([]catalogue.Coefficients, len(c.coefficients))
+	for index, row := range c.coefficients {
 		weights := map[string]float64{}
-		for _, weight := range weightsByKey[row.Key] {
-			weights[weight.SubjectCode] = weight.Weight
+		for _, weight := range c.weights {
+			if weight.Key == row.Key {
+				weights[weight.SubjectCode] = weight.Weight
+			}
 		}
-		return catalogue.Coefficients{Year: row.Key.Year, ScoreType: row.Key.ScoreType, Base: row.Base, Weights: weights}
-	})
+		coefficients[index] = catalogue.Coefficients{Year: row.Key.Year, ScoreType: row.Key.ScoreType, Base: row.Base, Weights: weights}
+	}
+	return coefficients
 }
 
+// buildRankTables relies on the order of listTables, in which the points of a table are adjacent.
 func (c *contentRows) buildRankTables() []catalogue.RankTable {
-	rowsByTable := lo.PartitionBy(c.rankPoints, func(row rankPointRow) scoringKey { return row.Key })
-	return lo.Map(rowsByTable, func(rows []rankPointRow, _ int) catalogue.RankTable {
-		points := lo.Map(rows, func(row rankPointRow, _ int) catalogue.RankPoint { return row.RankPoint })
-		return catalogue.RankTable{Year: rows[0].Key.Year, ScoreType: rows[0].Key.ScoreType, Points: points}
-	})
-}
-
-func buildUniversity(row universityRow, _ int) catalogue.University {
-	return catalogue.University{Code: row.Code, Name: row.Name, Kind: row.Kind, City: row.City, Aliases: row.Aliases}
-}
-
-func buildDepartment(row departmentRow, _ int) catalogue.Department {
-	return catalogue.Department{Name: row.Name, EnglishName: lo.FromPtr(row.EnglishName), Aliases: row.Aliases}
+	var tables []catalogue.RankTable
+	for index, row := range c.rankPoints {
+		if index == 0 || row.Key != c.rankPoints[index-1].Key {
+			tables = append(tables, catalogue.RankTable{Year: row.Key.Year, ScoreType: row.Key.ScoreType})
+		}
+		table := &tables[len(tables)-1]
+		table.Points = append(table.Points, row.RankPoint)
+	}
+	return tables
 }
 
 func (c *contentRows) buildProgrammes() []catalogue.ReleasedProgramme {
-	historyByCode := lo.GroupByMap(c.programmeYears, func(row programmeYearRow) (string, catalogue.ProgrammeYear) {
-		return row.ProgrammeCode, row.ProgrammeYear
-	})
-	return lo.Map(c.programmes, func(row programmeRow, _ int) catalogue.ReleasedProgramme {
-		return buildProgramme(row, historyByCode[row.Code])
-	})
+	historyByCode := make(map[string][]catalogue.ProgrammeYear, len(c.programmes))
+	for _, row := range c.programmeYears {
+		historyByCode[row.ProgrammeCode] = append(historyByCode[row.ProgrammeCode], row.ProgrammeYear)
+	}
+	programmes := make([]catalogue.ReleasedProgramme, len(c.programmes))
+	for index, row := range c.programmes {
+		programmes[index] = buildProgramme(row, historyByCode[row.Code])
+	}
+	return programmes
 }
 
 func buildProgramme(row programmeRow, history []catalogue.ProgrammeYear) catalogue.ReleasedProgramme {
@@ -103,22 +120,20 @@ func buildProgramme(row programmeRow, history []catalogue.ProgrammeYear) catalog
 			UniversityCode:     row.UniversityCode,
 			Name:               row.Name,
 			Department:         row.Department,
-			Faculty:            lo.FromPtr(row.Faculty),
+			Faculty:            row.Faculty.String,
 			City:               row.City,
 			ScoreType:          row.ScoreType,
-			Tuition:            lo.FromPtr(row.Tuition),
-			Language:           lo.FromPtr(row.Language),
+			Tuition:            catalogue.Tuition(row.Tuition.String),
+			Language:           row.Language.String,
 			DurationYears:      row.DurationYears,
 			EducationType:      row.EducationType,
 			MinRankRequirement: row.MinRankRequirement,
+			Restrictions:       row.Restrictions,
 			ConditionCodes:     row.ConditionCodes,
-			PreviousCode:       lo.FromPtr(row.PreviousCode),
+			PreviousCode:       row.PreviousCode.String,
 			History:            history,
 		},
 		UpcomingQuota: row.UpcomingQuota,
-	}
-	for _, restriction := range row.Restrictions {
-		programme.Restrictions = append(programme.Restrictions, catalogue.Restriction(restriction))
 	}
 	if row.ForecastCutoffRank != nil && row.ForecastLogisticScale != nil {
 		programme.Forecast = &catalogue.Forecast{CutoffRank: *row.ForecastCutoffRank, LogisticScale: *row.ForecastLogisticScale}

@@ -1,7 +1,7 @@
 package postgres
 
 import (
-	"github.com/lib/pq"
+	"database/sql"
 
 	"siram/internal/catalogue"
 )
@@ -51,14 +51,14 @@ type universityRow struct {
 	Name      string
 	Kind      catalogue.UniversityKind
 	City      string
-	Aliases   pq.StringArray `gorm:"type:text[]"`
+	Aliases   textArray[string] `gorm:"type:text[]"`
 }
 
 type departmentRow struct {
 	ReleaseID   int
 	Name        string
-	EnglishName *string
-	Aliases     pq.StringArray `gorm:"type:text[]"`
+	EnglishName sql.NullString
+	Aliases     textArray[string] `gorm:"type:text[]"`
 }
 
 type conditionRow struct {
@@ -72,17 +72,17 @@ type programmeRow struct {
 	UniversityCode        string
 	Name                  string
 	Department            string
-	Faculty               *string
+	Faculty               sql.NullString
 	City                  string
 	ScoreType             catalogue.ScoreType
-	Tuition               *catalogue.Tuition
-	Language              *string
+	Tuition               sql.NullString
+	Language              sql.NullString
 	DurationYears         *int
 	EducationType         catalogue.EducationType
 	MinRankRequirement    *int
-	Restrictions          pq.StringArray `gorm:"type:text[]"`
-	ConditionCodes        pq.StringArray `gorm:"type:text[]"`
-	PreviousCode          *string
+	Restrictions          textArray[catalogue.Restriction] `gorm:"type:text[]"`
+	ConditionCodes        textArray[string]                `gorm:"type:text[]"`
+	PreviousCode          sql.NullString
 	UpcomingQuota         *int
 	ForecastCutoffRank    *int
 	ForecastLogisticScale *float64

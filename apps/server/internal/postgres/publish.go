@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 
-	"github.com/samber/lo"
 	"gorm.io/gorm"
 
 	"siram/internal/catalogue"
@@ -110,7 +109,7 @@ func (c *contentRows) addLookups(releaseID int, release *catalogue.Release) {
 		c.departments = append(c.departments, departmentRow{
 			ReleaseID:   releaseID,
 			Name:        department.Name,
-			EnglishName: lo.EmptyableToPtr(department.EnglishName),
+			EnglishName: newNullString(department.EnglishName),
 			Aliases:     department.Aliases,
 		})
 	}
@@ -135,20 +134,18 @@ func newProgrammeRow(releaseID int, programme catalogue.ReleasedProgramme) progr
 		UniversityCode:     programme.UniversityCode,
 		Name:               programme.Name,
 		Department:         programme.Department,
-		Faculty:            lo.EmptyableToPtr(programme.Faculty),
+		Faculty:            newNullString(programme.Faculty),
 		City:               programme.City,
 		ScoreType:          programme.ScoreType,
-		Tuition:            lo.EmptyableToPtr(programme.Tuition),
-		Language:           lo.EmptyableToPtr(programme.Language),
+		Tuition:            newNullString(string(programme.Tuition)),
+		Language:           newNullString(programme.Language),
 		DurationYears:      programme.DurationYears,
 		EducationType:      programme.EducationType,
 		MinRankRequirement: programme.MinRankRequirement,
+		Restrictions:       programme.Restrictions,
 		ConditionCodes:     programme.ConditionCodes,
-		PreviousCode:       lo.EmptyableToPtr(programme.PreviousCode),
+		PreviousCode:       newNullString(programme.PreviousCode),
 		UpcomingQuota:      programme.UpcomingQuota,
-	}
-	for _, restriction := range programme.Restrictions {
-		row.Restrictions = append(row.Restrictions, string(restriction))
 	}
 	if programme.Forecast != nil {
 		row.ForecastCutoffRank = &programme.Forecast.CutoffRank

@@ -55,14 +55,13 @@ func (d *Database) URL() string {
 	return d.address.String()
 }
 
-// Name returns the database name.
-func (d *Database) Name() string {
+func (d *Database) getName() string {
 	return strings.TrimPrefix(d.address.Path, "/")
 }
 
 // CreateIfMissing creates the database. A role without CREATEDB can use one that already exists.
 func (d *Database) CreateIfMissing(ctx context.Context) error {
-	connection, err := d.connect(ctx, d.Name())
+	connection, err := d.connect(ctx, d.getName())
 	if err == nil {
 		return connection.Close(ctx)
 	}
@@ -74,11 +73,11 @@ func (d *Database) CreateIfMissing(ctx context.Context) error {
 
 // Drop removes the database, if it exists, and ends its sessions.
 func (d *Database) Drop(ctx context.Context) error {
-	return d.executeStatement(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{d.Name()}.Sanitize()+" WITH (FORCE)")
+	return d.executeStatement(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{d.getName()}.Sanitize()+" WITH (FORCE)")
 }
 
 func (d *Database) create(ctx context.Context) error {
-	return d.executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{d.Name()}.Sanitize())
+	return d.executeStatement(ctx, "CREATE DATABASE "+pgx.Identifier{d.getName()}.Sanitize())
 }
 
 func (d *Database) executeStatement(ctx context.Context, statement string) error {

@@ -4,8 +4,6 @@ import (
 	"slices"
 	"time"
 
-	"github.com/samber/lo"
-
 	"siram/api"
 	"siram/internal/catalogue"
 )
@@ -27,7 +25,7 @@ func convertExamConfig(config catalogue.ExamConfig) api.ExamConfig {
 	return converted
 }
 
-func convertSubject(subject catalogue.Subject, _ int) api.Subject {
+func convertSubject(subject catalogue.Subject) api.Subject {
 	return api.Subject{
 		Code:          subject.Code,
 		Session:       api.Session(subject.Session),
@@ -38,7 +36,7 @@ func convertSubject(subject catalogue.Subject, _ int) api.Subject {
 	}
 }
 
-func convertCoefficients(coefficients catalogue.Coefficients, _ int) api.Coefficients {
+func convertCoefficients(coefficients catalogue.Coefficients) api.Coefficients {
 	return api.Coefficients{
 		Year:      coefficients.Year,
 		ScoreType: api.ScoreType(coefficients.ScoreType),
@@ -47,17 +45,17 @@ func convertCoefficients(coefficients catalogue.Coefficients, _ int) api.Coeffic
 	}
 }
 
-func convertRankTable(table catalogue.RankTable, _ int) api.RankTable {
+func convertRankTable(table catalogue.RankTable) api.RankTable {
 	return api.RankTable{
 		Year:      table.Year,
 		ScoreType: api.ScoreType(table.ScoreType),
-		Points: lo.Map(table.Points, func(point catalogue.RankPoint, _ int) api.RankPoint {
+		Points: convertAll(table.Points, func(point catalogue.RankPoint) api.RankPoint {
 			return api.RankPoint{Score: point.Score, Rank: point.Rank}
 		}),
 	}
 }
 
-func convertUniversity(university catalogue.University, _ int) api.University {
+func convertUniversity(university catalogue.University) api.University {
 	return api.University{
 		Code:    university.Code,
 		Name:    university.Name,
@@ -67,54 +65,72 @@ func convertUniversity(university catalogue.University, _ int) api.University {
 	}
 }
 
-func convertDepartment(department catalogue.Department, _ int) api.Department {
+func convertDepartment(department catalogue.Department) api.Department {
 	return api.Department{
 		Name:        department.Name,
-		EnglishName: lo.EmptyableToPtr(department.EnglishName),
+		EnglishName: convertOptional(department.EnglishName),
 		Aliases:     department.Aliases,
 	}
 }
 
-func convertCondition(condition catalogue.Condition, _ int) api.Condition {
+func convertCondition(condition catalogue.Condition) api.Condition {
 	return api.Condition{Code: condition.Code, Text: condition.Text}
 }
 
-func convertProgramme(programme catalogue.ReleasedProgramme, _ int) api.Programme {
-	history := lo.Map(programme.History, convertProgrammeYear)
+func convertProgramme(programme catalogue.ReleasedProgramme) api.Programme {
+	history := convertAll(programme.History, convertProgrammeYear)
 	slices.Reverse(history)
 	return api.Programme{
 		Code:               programme.Code,
 		UniversityCode:     programme.UniversityCode,
 		Name:               programme.Name,
 		Department:         programme.Department,
-		Faculty:            lo.EmptyableToPtr(programme.Faculty),
+		Faculty:            convertOptional(programme.Faculty),
 		City:               programme.City,
 		ScoreType:          api.ScoreType(programme.ScoreType),
-		Tuition:            lo.EmptyableToPtr(api.Tuition(programme.Tuition)),
-		Language:           lo.EmptyableToPtr(programme.Language),
+		Tuition:            convertOptional(api.Tuition(programme.Tuition)),
+		Language:           convertOptional(programme.Language),
 		DurationYears:      programme.DurationYears,
 		EducationType:      api.EducationType(programme.EducationType),
 		MinRankRequirement: programme.MinRankRequirement,
-		Restrictions:       lo.Map(programme.Restrictions, convertRestriction),
+		Restrictions:       convertAll(programme.Restrictions, convertRestriction),
 		ConditionCodes:     programme.ConditionCodes,
-		PreviousCode:       lo.EmptyableToPtr(programme.PreviousCode),
+		PreviousCode:       convertOptional(programme.PreviousCode),
 		History:            history,
 		UpcomingQuota:      programme.UpcomingQuota,
 		Forecast:           (*api.Forecast)(programme.Forecast),
 	}
 }
 
-func convertRestriction(restriction catalogue.Restriction, _ int) api.Restriction {
+func convertRestriction(restriction catalogue.Restriction) api.Restriction {
 	return api.Restriction(restriction)
 }
 
-func convertProgrammeYear(row catalogue.ProgrammeYear, _ int) api.ProgrammeYear {
+func convertProgrammeYear(row catalogue.ProgrammeYear) api.ProgrammeYear {
 	return api.ProgrammeYear{
 		Year:            row.Year,
 		MinScore:        row.MinScore,
 		MinRank:         row.MinRank,
 		Quota:           row.Quota,
 		Filled:          row.Filled,
-		IsRankEstimated: lo.EmptyableToPtr(row.IsRankEstimated),
+		IsRankEstimated: convertOptional(row.IsRankEstimated),
 	}
+}
+
+// convertAll never returns nil, which would be encoded as null instead of [].
+func convertAll[Source, Target any](values []Source, convert func(Source) Target) []Target {
+	converted := make([]Target, len(values))
+	for index, value := range values {
+		converted[index] = convert(value)
+	}
+	return converted
+}
+
+// convertOptional returns nil for the zero value.
+func convertOptional[T comparable](value T) *T {
+	var zero T
+	if value == zero {
+		return nil
+	}
+	return &value
 }
