@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useLayoutEffect } from "react";
@@ -7,6 +6,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { ConfirmationHost } from "@/components/ConfirmationHost";
 import { ErrorBoundary } from "@/components/ErrorBoundary";
+import { SheetHost } from "@/components/SheetHost";
 import { StartupGate } from "@/components/StartupGate";
 import { ToastHost } from "@/components/ToastHost";
 import type { CatalogueApi } from "@/features/catalogue/catalogue-api";
@@ -45,9 +45,9 @@ function AppContent({ catalogueApi }: { catalogueApi: CatalogueApi }) {
   useEffect(() => startCatalogue(catalogueApi), [catalogueApi]);
   return (
     <ErrorBoundary>
-      <BottomSheetModalProvider>
+      <SheetHost>
         <AppNavigator />
-      </BottomSheetModalProvider>
+      </SheetHost>
       <ToastHost />
       <ConfirmationHost />
     </ErrorBoundary>

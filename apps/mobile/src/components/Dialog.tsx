@@ -1,4 +1,4 @@
-import type { ComponentProps, ReactNode } from "react";
+import { type ComponentProps, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -13,12 +13,48 @@ import { Row } from "./Stack";
 interface DialogProps {
   title: string;
   confirmButton: ComponentProps<typeof Button>;
+  /** Makes Android's back button ask before it discards the form. */
+  hasChanges?: boolean;
   onCancel: () => void;
   children: ReactNode;
 }
 
 /** Open while it is mounted. */
-export function Dialog({ title, confirmButton, onCancel, children }: DialogProps) {
+export function Dialog({ hasChanges, ...props }: DialogProps) {
+  const { t } = useTranslation();
+  const [isDiscarding, setIsDiscarding] = useState(false);
+  const resumeEditing = () => setIsDiscarding(false);
+  if (!isDiscarding) {
+    return (
+      <DialogFrame
+        {...props}
+        onHardwareBack={hasChanges ? () => setIsDiscarding(true) : props.onCancel}
+      />
+    );
+  }
+  return (
+    <DialogFrame
+      title={t("common.discard.title")}
+      confirmButton={{
+        label: t("common.discard.confirm"),
+        variant: "danger",
+        onPress: props.onCancel,
+      }}
+      onCancel={resumeEditing}
+      onHardwareBack={resumeEditing}
+    >
+      <AppText color="secondaryText">{t("common.discard.message")}</AppText>
+    </DialogFrame>
+  );
+}
+
+function DialogFrame({
+  title,
+  confirmButton,
+  onCancel,
+  onHardwareBack,
+  children,
+}: DialogProps & { onHardwareBack: () => void }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const marginVertical = useSafeAreaInsets().top + spacing.sm;
@@ -29,7 +65,7 @@ export function Dialog({ title, confirmButton, onCancel, children }: DialogProps
       navigationBarTranslucent
       animationType="fade"
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onCancel}
+      onRequestClose={onHardwareBack}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <Card style={[styles.dialog, { marginVertical }]}>

@@ -1,5 +1,12 @@
-import { type ReactNode, use, useState } from "react";
-import { TextInput, type TextInputProps, View } from "react-native";
+import { type ReactNode, use, useRef, useState } from "react";
+import {
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from "react-native";
 
 import {
   borderWidth,
@@ -13,9 +20,12 @@ import {
   useColors,
 } from "@/theme";
 
+const IS_ANDROID = Platform.OS === "android";
+
 interface FramedInputProps extends TextInputProps {
   label: string;
   isInvalid?: boolean;
+  isCentered?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -24,6 +34,8 @@ interface FramedInputProps extends TextInputProps {
 export function FramedInput({
   label,
   isInvalid,
+  isCentered,
+  selectTextOnFocus,
   leading,
   trailing,
   style,
@@ -31,21 +43,36 @@ export function FramedInput({
 }: FramedInputProps) {
   const colors = useColors();
   const styles = useStyles();
+  const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
       {leading}
-      <TextInput
-        aria-label={label}
-        autoCorrect={false}
-        keyboardAppearance={use(ColorSchemeContext)}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        placeholderTextColor={colors.secondaryText}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        style={[styles.input, style]}
-        {...props}
-      />
+      <View style={styles.inputArea}>
+        <TextInput
+          ref={inputRef}
+          enterKeyHint={props.multiline ? undefined : "done"}
+          // Android selects the text again at the next layout, where it would erase a typed digit.
+          selectTextOnFocus={selectTextOnFocus && !IS_ANDROID}
+          aria-label={label}
+          autoCorrect={false}
+          keyboardAppearance={use(ColorSchemeContext)}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          placeholderTextColor={colors.secondaryText}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[styles.input, isCentered && styles.centered, style]}
+          {...props}
+        />
+        {/* On Android a centred input swallows the scroll gestures that start on it. */}
+        {IS_ANDROID && isCentered && !isFocused && (
+          <Pressable
+            accessible={false}
+            onPress={() => inputRef.current?.focus()}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+      </View>
       {trailing}
     </View>
   );
@@ -62,6 +89,8 @@ const useStyles = createStylesHook((colors) => ({
   },
   focused: { borderColor: colors.primary },
   invalid: { borderColor: colors.danger },
+  inputArea: { flex: 1, flexDirection: "row" },
+  centered: { textAlign: "center" },
   input: {
     flex: 1,
     minWidth: 0,

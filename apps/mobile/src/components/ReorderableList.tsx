@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import DraggableFlatList from "react-native-draggable-flatlist";
 
@@ -6,6 +6,9 @@ import { playHaptic } from "@/lib/haptics";
 import { spacing } from "@/theme";
 
 import { useBodyScrollProps } from "./Screen";
+
+/** Leaves shorter moves to scrolling, and sideways ones to the back gesture. */
+const ACTIVATION_DISTANCE = 12;
 
 export interface DragHandle {
   isDragging: boolean;
@@ -28,16 +31,21 @@ export function ReorderableList<Item>({
   renderItem,
   onMove,
 }: ReorderableListProps<Item>) {
+  // The library resets its drag state only when keys change, so a drop in place must change them.
+  const [keyRevision, setKeyRevision] = useState(0);
   return (
     <DraggableFlatList
       {...useBodyScrollProps()}
       data={items}
-      keyExtractor={getKey}
+      keyExtractor={(item) => `${getKey(item)}:${keyRevision}`}
+      activationDistance={ACTIVATION_DISTANCE}
       initialNumToRender={items.length}
       containerStyle={styles.list}
       ListHeaderComponent={header}
       onDragBegin={playHaptic}
-      onDragEnd={({ from, to }) => onMove(from, to)}
+      onDragEnd={({ from, to }) =>
+        from === to ? setKeyRevision(keyRevision + 1) : onMove(from, to)
+      }
       renderItem={({ item, isActive, drag }) => (
         <View style={styles.cell}>
           {renderItem(item, { isDragging: isActive, startDrag: drag })}

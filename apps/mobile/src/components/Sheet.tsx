@@ -1,12 +1,13 @@
 import {
   BottomSheetBackdrop,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
   BottomSheetModal,
   BottomSheetScrollView,
 } from "@gorhom/bottom-sheet";
 import { type ReactNode, useLayoutEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, useWindowDimensions } from "react-native";
+import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useHardwareBack } from "@/lib/use-hardware-back";
@@ -14,6 +15,7 @@ import { createStylesHook, MAX_PANEL_WIDTH, radius, spacing } from "@/theme";
 
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
+import { useSheetModality } from "./SheetHost";
 import { Column, Row } from "./Stack";
 
 function Backdrop(props: BottomSheetBackdropProps) {
@@ -29,11 +31,25 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
+// The library's own background and handle speak English labels to screen readers.
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handleArea}>
+      <View style={styles.handle} />
+    </View>
+  );
+}
+
 /** Rendered in the portal, where no footer or tab bar has consumed the bottom inset. */
 function SheetContent({ children }: { children: ReactNode }) {
   const paddingBottom = useSafeAreaInsets().bottom + spacing.xxl;
   return (
-    <Column gap="md" aria-modal style={{ paddingHorizontal: spacing.lg, paddingBottom }}>
+    <Column gap="md" style={{ paddingHorizontal: spacing.lg, paddingBottom }}>
       {children}
     </Column>
   );
@@ -61,6 +77,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
   }, []);
 
   useHardwareBack(onClose);
+  useSheetModality();
 
   function handleDismiss() {
     // The closing animation also ends after an unmount, when another sheet may already be open.
@@ -75,8 +92,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
       onDismiss={handleDismiss}
       topInset={insets.top + spacing.xxl}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
       style={{ marginHorizontal: Math.max(0, (width - MAX_PANEL_WIDTH) / 2) }}
     >
       <BottomSheetScrollView>
@@ -105,10 +122,15 @@ const useStyles = createStylesHook((colors) => ({
   backdrop: { backgroundColor: colors.scrim },
   background: {
     backgroundColor: colors.surface,
-    borderRadius: 0,
     borderTopLeftRadius: radius.banner,
     borderTopRightRadius: radius.banner,
   },
-  handle: { width: 40, backgroundColor: colors.edge },
+  handleArea: { alignItems: "center", padding: spacing.sm },
+  handle: {
+    width: 40,
+    height: spacing.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.edge,
+  },
   header: { marginRight: -spacing.sm },
 }));

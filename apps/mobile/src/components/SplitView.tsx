@@ -6,7 +6,7 @@ import { borderWidth, createStylesHook, PaneFractionContext, useWindowClass } fr
 /** Shows `detail` beside `children` on a tablet, and `children` alone on a phone. */
 export function SplitView({ detail, children }: { detail: ReactNode; children: ReactNode }) {
   const styles = useStyles();
-  const isSplit = useWindowClass().isTablet && detail !== undefined;
+  const isSplit = useWindowClass().hasPanes && detail !== undefined;
   return (
     <PaneFractionContext value={isSplit ? 0.5 : 1}>
       <View style={styles.panes}>

@@ -14,7 +14,7 @@ export function SwitchRow({ value, onChange, ...label }: SwitchRowProps) {
   return (
     <LabelRow {...label}>
       <Switch
-        aria-label={label.title}
+        accessibilityLabel={label.title}
         value={value}
         onValueChange={onChange}
         thumbColor={colors.onBanner}

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { hideToast, useToast } from "@/lib/toast";
+import { hideToast, type Toast, useToast } from "@/lib/toast";
 import { spacing, useColors } from "@/theme";
 
 import { AppText } from "./AppText";
@@ -25,9 +25,6 @@ const TONES = {
 } as const;
 
 export function ToastHost() {
-  const { t } = useTranslation();
-  const { accents } = useColors();
-  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const toast = useToast();
 
   useEffect(() => {
@@ -37,37 +34,45 @@ export function ToastHost() {
     return () => clearTimeout(timer);
   }, [toast]);
 
-  if (!toast) return null;
-  const { message, tone, action } = toast;
+  // Always mounted, so that it knows of a keyboard that opened before the toast.
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      {toast && <ToastCard {...toast} />}
+    </KeyboardAvoidingView>
+  );
+}
+
+function ToastCard({ message, tone, action }: Toast) {
+  const { t } = useTranslation();
+  const { accents } = useColors();
+  const marginBottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
   const { icon, accent } = TONES[tone];
   const borderColor = accents[accent].fill;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
-      <Card style={[styles.toast, { marginBottom, borderColor, borderBottomColor: borderColor }]}>
-        <Row>
-          <Icon name={icon} size={22} color={accent} />
-          <Column fill>
-            <AppText variant="label">{message}</AppText>
-          </Column>
-          {action && (
-            <TextButton
-              label={action.label}
-              onPress={() => {
-                hideToast();
-                action.onPress();
-              }}
-            />
-          )}
-          <IconButton
-            icon="close"
-            color="secondaryText"
-            label={t("common.dismiss")}
-            onPress={hideToast}
+    <Card style={[styles.toast, { marginBottom, borderColor, borderBottomColor: borderColor }]}>
+      <Row>
+        <Icon name={icon} size={22} color={accent} />
+        <Column fill>
+          <AppText variant="label">{message}</AppText>
+        </Column>
+        {action && (
+          <TextButton
+            label={action.label}
+            onPress={() => {
+              hideToast();
+              action.onPress();
+            }}
           />
-        </Row>
-      </Card>
-    </KeyboardAvoidingView>
+        )}
+        <IconButton
+          icon="close"
+          color="secondaryText"
+          label={t("common.dismiss")}
+          onPress={hideToast}
+        />
+      </Row>
+    </Card>
   );
 }
 

@@ -6,10 +6,10 @@ import { BackHandler } from "react-native";
  * Handles Android's back button while the screen has focus. It subscribes once, so the component
  * that mounted last has priority.
  */
-export function useHardwareBack(onBack: () => void): void {
+export function useHardwareBack(onBack: (() => void) | undefined): void {
   const navigation = useNavigation();
   const handleBack = useEffectEvent(() => {
-    if (!navigation.isFocused()) return false;
+    if (!onBack || !navigation.isFocused()) return false;
     onBack();
     return true;
   });

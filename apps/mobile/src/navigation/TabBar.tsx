@@ -22,7 +22,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { hasRail } = useWindowClass();
   const barStyle = hasRail
     ? [styles.rail, { paddingTop: insets.top + spacing.xxl, paddingLeft: insets.left + spacing.sm }]
-    : [styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }];
+    : [
+        styles.bar,
+        {
+          paddingBottom: Math.max(insets.bottom, spacing.sm),
+          paddingLeft: insets.left + spacing.xs,
+          paddingRight: insets.right + spacing.xs,
+        },
+      ];
 
   return (
     <View role="tablist" style={barStyle}>
@@ -56,7 +63,6 @@ const useStyles = createStylesHook((colors) => ({
   bar: {
     flexDirection: "row",
     paddingTop: spacing.sm,
-    paddingHorizontal: spacing.xs,
     backgroundColor: colors.surface,
     borderTopWidth: borderWidth.outline,
     borderColor: colors.border,

@@ -20,7 +20,7 @@ import { DetailStack } from "./panes/DetailStack";
 
 export function ExploreScreen({ navigation, route }: TabScreenProps<"Explore">) {
   const { t } = useTranslation();
-  const { isTablet } = useWindowClass();
+  const { hasPanes } = useWindowClass();
   const catalogue = useCatalogue();
   const ranks = useCandidateRanks();
   const hasComparison = useComparedProgrammes(catalogue).length > 0;
@@ -32,7 +32,7 @@ export function ExploreScreen({ navigation, route }: TabScreenProps<"Explore">) 
   const [rootTarget] = paneTargets;
 
   function openDetail(target: DetailTarget) {
-    if (isTablet) setPaneTargets([target]);
+    if (hasPanes) setPaneTargets([target]);
     else navigation.navigate("Detail", target);
   }
 

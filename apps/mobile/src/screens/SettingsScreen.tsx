@@ -1,10 +1,11 @@
+import Constants from "expo-constants";
 import { useTranslation } from "react-i18next";
 
 import { Grid } from "@/components/Grid";
+import { MascotTip } from "@/components/MascotTip";
 import { Screen, ScrollBody } from "@/components/Screen";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { Column } from "@/components/Stack";
-import { AboutFooter } from "@/features/settings/AboutFooter";
 import { AppearanceCard } from "@/features/settings/AppearanceCard";
 import { CatalogueCard } from "@/features/settings/CatalogueCard";
 import { DeleteDataCard } from "@/features/settings/DeleteDataCard";
@@ -25,7 +26,10 @@ export function SettingsScreen() {
             <DeleteDataCard />
           </Column>
         </Grid>
-        <AboutFooter />
+        <MascotTip
+          title={`Sıram ${Constants.expoConfig?.version ?? ""}`}
+          text={t("settings.disclaimer")}
+        />
       </ScrollBody>
     </Screen>
   );

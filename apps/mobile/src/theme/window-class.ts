@@ -14,8 +14,10 @@ export const PaneFractionContext = createContext(1);
 interface WindowClass {
   /** A narrow phone or enlarged text: rows may need to stack. */
   isCompact: boolean;
-  /** Two columns or two panes fit. */
+  /** Two columns fit. */
   isTablet: boolean;
+  /** Two panes fit in either orientation, so that rotating closes neither. */
+  hasPanes: boolean;
   /** The tabs are a rail at the side. */
   hasRail: boolean;
   screenPadding: number;
@@ -28,6 +30,7 @@ export function useWindowClass(): WindowClass {
   return {
     isCompact: width / fontScale < COMPACT_MAX_WIDTH,
     isTablet,
+    hasPanes: isTablet && height >= TABLET_MIN_WIDTH,
     hasRail: isTablet && width > height,
     screenPadding: width >= WIDE_PADDING_MIN_WIDTH ? spacing.xxl : spacing.lg,
   };

@@ -43,7 +43,10 @@ test.each([
   ["102200001 103400001 102900001", "Everything matches"],
   ["102200001 102900001", "Missing in AİS: 103400001 (entry 2)"],
   ["102200001 103400001 102900001 999900001", "Not in your list: 999900001 (position 4 in AİS)"],
-  ["103400001 102200001 102900001", /Misplaced: 102200001 is 2 in AİS and 1 in your list/],
+  [
+    "103400001 102200001 102900001",
+    /Misplaced: 102200001 is at position 2 in AİS and 1 in your list/,
+  ],
 ])("the AİS summary %p is reported as %p", async (summary, expected) => {
   await pressButtons("Check against AİS");
 

@@ -1,16 +1,20 @@
 import { screen } from "@testing-library/react-native";
 
+import { buildCatalogueDocument } from "../../dev/fixtures";
 import { setConnected } from "../support/device";
 import {
+  listTexts,
   listUniversityNames,
   openList,
   openProgramme,
+  openTab,
   pressButtons,
 } from "../support/interactions";
 import {
   BALANCED_UNIVERSITY,
   createSmallApi,
   RANKED_PROGRAMMES,
+  RISKY_PROGRAMME,
   RISKY_UNIVERSITY,
   SAFE_PROGRAMME,
   SAFE_UNIVERSITY,
@@ -74,4 +78,20 @@ test("a sample catalogue is labelled where programmes show", async () => {
   await openProgramme(SAFE_PROGRAMME);
 
   expect(screen.getByText(/^Sample data/)).toBeOnTheScreen();
+});
+
+test("an open search shows the new cut-offs after an update", async () => {
+  const catalogueApi = createSmallApi({ programmes: [SAFE_PROGRAMME] });
+  await renderApp({ catalogueApi });
+  await pressButtons("Department search", "Matematik");
+  catalogueApi.document = buildCatalogueDocument({
+    programmes: [RISKY_PROGRAMME],
+    examConfig: { catalogueVersion: "2026.2" },
+  });
+
+  await openTab("Settings");
+  await pressButtons("Check for update", "Dismiss message");
+  await openTab("Explore");
+
+  expect(listTexts(/^\d+,000$/)).toEqual(["25,000"]);
 });

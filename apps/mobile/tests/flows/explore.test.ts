@@ -82,3 +82,14 @@ test("a programme added to a new list then shows as already added", async () => 
 
   expect(await screen.findByText("Already added")).toBeOnTheScreen();
 });
+
+test("filters stay in place for the next search", async () => {
+  await searchDepartment("Law");
+  await pressButtons("Filter");
+  await pressControl("checkbox", "Northern Cyprus");
+  await pressButtons("Show 2 programmes");
+
+  await searchDepartment("Psychology");
+
+  expect(screen.getByText("2 programmes")).toBeOnTheScreen();
+});

@@ -80,9 +80,7 @@ describe("a list of a risky, a balanced and a safe entry", () => {
   beforeEach(() => renderEditor());
 
   test("shows where it would have placed the candidate", () => {
-    expect(
-      screen.getByText("In 2026 this order would have placed you in entry 2."),
-    ).toBeOnTheScreen();
+    expect(screen.getByText("In 2026 you would have got entry 2.")).toBeOnTheScreen();
   });
 
   test("moves an entry to a given position", async () => {

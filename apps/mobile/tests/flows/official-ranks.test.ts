@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { enterText, openList, pressButtons, searchDepartment } from "../support/interactions";
 import { createSmallApi, RANKED_PROGRAMMES } from "../support/programmes";
@@ -50,4 +50,12 @@ test("an existing list switches to the official rank in one tap", async () => {
   await pressButtons("Use official ranks");
 
   expect(screen.getByText("Your rank: SAY 12,000 (official)")).toBeOnTheScreen();
+});
+
+test("Android's back button asks first, and Cancel keeps the typed rank", async () => {
+  await fireEventAsync(screen.getByLabelText("SAY rank"), "requestClose");
+
+  await pressButtons("Cancel");
+
+  expect(screen.getByLabelText("SAY rank")).toHaveDisplayValue("12.000");
 });

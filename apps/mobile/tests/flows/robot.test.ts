@@ -78,3 +78,12 @@ test("closing with input asks first", async () => {
 
   expect(screen.getByText("Leave without saving?")).toBeOnTheScreen();
 });
+
+test("a list without ranks takes the typed rank with the suggestions", async () => {
+  await renderApp({ ...options, lists: [buildList({ ranks: {} })] });
+  await openRobotSuggestions("50000", "Balanced");
+
+  await pressButtons("Add all (3)", "Next", "Add to an existing list", "Test list");
+
+  expect(screen.getByText("Your rank: SAY 50,000 (typed in)")).toBeOnTheScreen();
+});

@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { setWindowSize, TABLET_LANDSCAPE, TABLET_PORTRAIT } from "../support/device";
-import { listUniversityNames, openProgramme, openTab } from "../support/interactions";
+import {
+  pressHardwareBack,
+  setWindowSize,
+  TABLET_LANDSCAPE,
+  TABLET_PORTRAIT,
+} from "../support/device";
+import { listUniversityNames, openProgramme, openTab, pressButtons } from "../support/interactions";
 import { createSmallApi, SAFE_PROGRAMME, SAFE_UNIVERSITY } from "../support/programmes";
 import { renderApp } from "../support/render-app";
 import { buildList } from "../support/user-data";
@@ -34,4 +39,12 @@ test("rotation keeps the search and the open programme", async () => {
 
   expect(screen.getByDisplayValue("102900001")).toBeOnTheScreen();
   expect(screen.getByLabelText("Copy code 102900001")).toBeOnTheScreen();
+});
+
+test("Android's back button returns to the previous page of the second pane", async () => {
+  await pressButtons("City search", "Ankara", "Başkent Üniversitesi");
+
+  pressHardwareBack();
+
+  expect(screen.getByRole("heading", { name: "Ankara" })).toBeOnTheScreen();
 });

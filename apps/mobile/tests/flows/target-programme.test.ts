@@ -54,3 +54,15 @@ test("a target that left the catalogue is named", async () => {
     await screen.findByText("Your target is no longer offered: Çukurova Üniversitesi – Matematik"),
   ).toBeOnTheScreen();
 });
+
+test("a later exam of another score type does not change the gap", async () => {
+  const equalWeightExam = buildCalculation({
+    createdAt: "2027-02-01T09:00:00.000Z",
+    scoreTypes: ["EA"],
+    answers: { tyt_math: { correct: 10, incorrect: 0 }, ayt_math: { correct: 10, incorrect: 0 } },
+  });
+
+  await renderWithTarget(SAFE_PROGRAMME, [buildCalculation(), equalWeightExam]);
+
+  expect(screen.getByText("3.31 points to go")).toBeOnTheScreen();
+});

@@ -9,9 +9,9 @@ import { useAssessmentLabels } from "./use-assessment-labels";
 /** The risk badge with its chance or note, as children for a wrapping Row. */
 export function AssessmentLine({ assessment }: { assessment: Assessment }) {
   const { t } = useTranslation();
-  const { formatChance, getNote } = useAssessmentLabels();
+  const { formatChance, getAssessmentNote } = useAssessmentLabels();
   const probability = getProbability(assessment);
-  const note = getNote(assessment);
+  const note = getAssessmentNote(assessment);
   return (
     <>
       <RiskBadge assessment={assessment} />

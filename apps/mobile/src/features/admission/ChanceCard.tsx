@@ -19,7 +19,7 @@ import { useAssessmentLabels } from "./use-assessment-labels";
 export function ChanceCard({ programme, ranks }: { programme: Programme; ranks: CandidateRanks }) {
   const { t } = useTranslation();
   const formatRanks = useRanksFormatter();
-  const { formatChance, getNote } = useAssessmentLabels();
+  const { formatChance, getAssessmentNote } = useAssessmentLabels();
   const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const { scoreType } = programme;
   const assessment = assessProgramme(programme, ranks[scoreType]?.rank);
@@ -46,7 +46,7 @@ export function ChanceCard({ programme, ranks }: { programme: Programme; ranks: 
                   })
                 : joinDetails([
                     t("admission.basis", { ranks: formatRanks(ranks, [scoreType]) }),
-                    getNote(assessment),
+                    getAssessmentNote(assessment),
                   ])}
             </AppText>
             <AppText variant="badge" color="blue">

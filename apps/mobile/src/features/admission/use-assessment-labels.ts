@@ -12,7 +12,7 @@ export function useAssessmentLabels() {
     /** A forecast is never certain, so the chance shows as 1% to 99%. */
     formatChance: (probability: number) => formatPercent(clamp(probability, 0.01, 0.99)),
 
-    getNote(assessment: Assessment): string | undefined {
+    getAssessmentNote(assessment: Assessment): string | undefined {
       if (assessment.status === "unfilled") return t("admission.notFilledLastYear");
       if (assessment.status !== "ineligible") return undefined;
       return t("admission.rankRequirement", { rank: assessment.minRankRequirement });

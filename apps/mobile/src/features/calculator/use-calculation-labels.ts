@@ -14,7 +14,7 @@ export function useCalculationLabels() {
   return {
     getSubjectName: (subject: Subject) => (language === "tr" ? subject.name : subject.englishName),
 
-    getTitle: ({ name, createdAt }: Calculation) => name || formatDate(createdAt),
+    getCalculationTitle: ({ name, createdAt }: Calculation) => name || formatDate(createdAt),
 
     getRankText({ rankEstimate, ineligibilityReason }: Calculation, scoreType: ScoreType): string {
       if (ineligibilityReason[scoreType]) return t("calculator.notEligible");

@@ -8,11 +8,14 @@ import { SCORE_TYPES } from "@/features/catalogue/types";
 
 import { RankField } from "./RankField";
 import { type CandidateRank, type CandidateRanks, isInvalidRankText, parseRank } from "./ranks";
+import { useRanksFormatter } from "./use-ranks-formatter";
 
 interface RanksDialogProps {
   title: string;
   description: string;
   initialRanks: CandidateRanks;
+  /** What a blank field stands for, shown as its placeholder. */
+  fallbackRanks?: CandidateRanks;
   /** The source of a rank that the user changes. The others keep theirs. */
   editedSource: CandidateRank["source"];
   onSave: (ranks: CandidateRanks) => void;
@@ -23,14 +26,15 @@ export function RanksDialog({
   title,
   description,
   initialRanks,
+  fallbackRanks = {},
   editedSource,
   onSave,
   onClose,
 }: RanksDialogProps) {
   const { t } = useTranslation();
-  const [texts, setTexts] = useState(
-    mapScoreTypes((scoreType) => String(initialRanks[scoreType]?.rank ?? "")),
-  );
+  const formatRanks = useRanksFormatter();
+  const initialTexts = mapScoreTypes((scoreType) => String(initialRanks[scoreType]?.rank ?? ""));
+  const [texts, setTexts] = useState(initialTexts);
 
   function saveRanks() {
     const ranks: CandidateRanks = {};
@@ -47,6 +51,7 @@ export function RanksDialog({
   return (
     <Dialog
       title={title}
+      hasChanges={SCORE_TYPES.some((scoreType) => texts[scoreType] !== initialTexts[scoreType])}
       onCancel={onClose}
       confirmButton={{
         label: t("common.save"),
@@ -60,6 +65,7 @@ export function RanksDialog({
           key={scoreType}
           label={t("candidate.rankOfType", { scoreType: t(`catalogue.scoreType.${scoreType}`) })}
           text={texts[scoreType]}
+          placeholder={formatRanks(fallbackRanks, [scoreType])}
           onChange={(text) => setTexts({ ...texts, [scoreType]: text })}
         />
       ))}

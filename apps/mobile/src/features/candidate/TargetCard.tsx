@@ -7,7 +7,7 @@ import { LabelRow } from "@/components/LabelRow";
 import { Notice } from "@/components/Notice";
 import { SegmentBar } from "@/components/SegmentBar";
 import { Column, Row } from "@/components/Stack";
-import type { Calculation } from "@/features/calculator/calculation";
+import { type Calculation, listRelevantCalculations } from "@/features/calculator/calculation";
 import { useCalculationLabels } from "@/features/calculator/use-calculation-labels";
 import { useCatalogue } from "@/features/catalogue/catalogue-store";
 import type { ScoreType } from "@/features/catalogue/types";
@@ -39,7 +39,9 @@ export function TargetCard({ calculations, onOpenProgramme }: TargetCardProps) {
     );
   }
 
-  const calculation = calculations.find(({ placement }) => placement[programme.scoreType] !== null);
+  const calculation = listRelevantCalculations(calculations, programme.scoreType).find(
+    ({ placement }) => placement[programme.scoreType] !== null,
+  );
   return (
     <PressableCard onPress={() => onOpenProgramme(programme.code)}>
       <LabelRow

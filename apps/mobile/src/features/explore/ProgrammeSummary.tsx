@@ -28,7 +28,7 @@ export function ProgrammeSummary({
   trailingWidth,
 }: ProgrammeSummaryProps) {
   const { t } = useTranslation();
-  const { getSummary, formatMinRank } = useProgrammeLabels(catalogue);
+  const { formatProgrammeSummary, formatMinRank } = useProgrammeLabels(catalogue);
   const latestYear = getLatestYear(programme);
   return (
     <Column gap="xs">
@@ -36,7 +36,7 @@ export function ProgrammeSummary({
         <AppText variant="strong">{getUniversity(catalogue, programme).name}</AppText>
         <AppText>{programme.name}</AppText>
         <AppText variant="caption" color="secondaryText">
-          {getSummary(programme, { isNameShown: true })}
+          {formatProgrammeSummary(programme, { isNameShown: true })}
         </AppText>
       </Column>
       <RestrictionBadges programme={programme} />

@@ -43,7 +43,10 @@ export function useProgrammeLabels(catalogue: Catalogue) {
       language === "en" ? catalogue.departmentsByName.get(name)?.englishName : undefined,
 
     /** One line for a row. A programme's name already holds its language and education type. */
-    getSummary(programme: Programme, { isNameShown }: { isNameShown: boolean }): string {
+    formatProgrammeSummary(
+      programme: Programme,
+      { isNameShown }: { isNameShown: boolean },
+    ): string {
       const detail = getDistinguishingDetail(catalogue, programme);
       const qualifiers = [
         programme.language !== "Türkçe" && getLanguage(programme),

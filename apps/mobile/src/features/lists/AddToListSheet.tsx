@@ -10,13 +10,13 @@ import { Sheet } from "@/components/Sheet";
 import { showToast } from "@/lib/toast";
 
 import { addToList } from "./list-commands";
-import { getAdditionError } from "./list-edits";
-import { type ListContent, listStore } from "./list-store";
+import { getAdditionError, setListRanks } from "./list-edits";
+import { type ListContent, listStore, updateList } from "./list-store";
 import { NewListDialog } from "./NewListDialog";
 import { MAX_ENTRY_COUNT } from "./preference-list";
 
 interface AddToListSheetProps {
-  /** An existing list takes its entries; a new list takes all of it. */
+  /** An existing list takes its entries and ranks; a new list takes all of it. */
   content: ListContent;
   onAdded?: (listId: string) => void;
   onClose: () => void;
@@ -36,58 +36,61 @@ export function AddToListSheet({ content, onAdded, onClose }: AddToListSheetProp
     onAdded?.(listId);
   }
 
+  function addToExistingList(listId: string) {
+    if (!addToList(listId, content.entries)) return;
+    // The list keeps its own ranks, and takes those that it lacks.
+    updateList(listId, (list) => setListRanks(list, { ...content.ranks, ...list.ranks }));
+    finishAdding(listId);
+  }
+
+  if (isNaming) {
+    return (
+      <NewListDialog
+        content={content}
+        onCreated={finishAdding}
+        onClose={() => setIsNaming(false)}
+      />
+    );
+  }
+
   return (
-    <>
-      <Sheet title={t("lists.add.title")} onClose={onClose}>
-        {lists.length === 0 && (
-          <LabelRow
-            icon="list"
-            accent="green"
-            title={t("lists.emptyTitle")}
-            description={t("lists.add.firstList")}
-          />
-        )}
-        {lists.map((list) => {
-          const error = getAdditionError(list, content.entries);
-          return (
-            <PressableCard
-              key={list.id}
-              onPress={() => {
-                if (addToList(list.id, content.entries)) finishAdding(list.id);
-              }}
-            >
-              <LabelRow
-                icon="list"
-                accent={error ? "grey" : "green"}
-                title={list.name}
-                description={t("lists.entryCount", {
-                  entryCount: list.entries.length,
-                  maxCount: MAX_ENTRY_COUNT,
-                })}
-              >
-                {error ? (
-                  <Badge label={t(`lists.add.${error}`)} />
-                ) : (
-                  <Icon name="add-circle" size={28} color="blue" />
-                )}
-              </LabelRow>
-            </PressableCard>
-          );
-        })}
-        <Button
-          variant={lists.length > 0 ? "secondary" : "primary"}
-          icon="add"
-          label={t("lists.create")}
-          onPress={() => setIsNaming(true)}
-        />
-      </Sheet>
-      {isNaming && (
-        <NewListDialog
-          content={content}
-          onCreated={finishAdding}
-          onClose={() => setIsNaming(false)}
+    <Sheet title={t("lists.add.title")} onClose={onClose}>
+      {lists.length === 0 && (
+        <LabelRow
+          icon="list"
+          accent="green"
+          title={t("lists.emptyTitle")}
+          description={t("lists.add.firstList")}
         />
       )}
-    </>
+      {lists.map((list) => {
+        const error = getAdditionError(list, content.entries);
+        return (
+          <PressableCard key={list.id} onPress={() => addToExistingList(list.id)}>
+            <LabelRow
+              icon="list"
+              accent={error ? "grey" : "green"}
+              title={list.name}
+              description={t("lists.entryCount", {
+                entryCount: list.entries.length,
+                maxCount: MAX_ENTRY_COUNT,
+              })}
+            >
+              {error ? (
+                <Badge label={t(`lists.add.${error}`)} />
+              ) : (
+                <Icon name="add-circle" size={28} color="blue" />
+              )}
+            </LabelRow>
+          </PressableCard>
+        );
+      })}
+      <Button
+        variant={lists.length > 0 ? "secondary" : "primary"}
+        icon="add"
+        label={t("lists.create")}
+        onPress={() => setIsNaming(true)}
+      />
+    </Sheet>
   );
 }

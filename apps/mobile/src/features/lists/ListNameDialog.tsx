@@ -28,6 +28,7 @@ export function ListNameDialog({ title, initialName, onSave, onClose }: ListName
     <Dialog
       title={title}
       confirmButton={{ label: t("common.save"), isDisabled: name === null, onPress: saveName }}
+      hasChanges={text !== initialName}
       onCancel={onClose}
     >
       <ListNameField autoFocus value={text} onChangeText={setText} onSubmitEditing={saveName} />

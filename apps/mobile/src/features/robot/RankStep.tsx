@@ -30,7 +30,7 @@ export function RankStep({ sources, choice, onChange }: RankStepProps) {
   const { source, scoreType, rankText } = choice;
   const rankLabel = t("candidate.rankOfType", { scoreType: t(`catalogue.scoreType.${scoreType}`) });
   return (
-    <Grid>
+    <Grid tabletColumnCount={sources.length > 0 ? 2 : 1}>
       <Card
         title={t("robot.rank.scoreType")}
         description={t(`catalogue.scoreTypeName.${scoreType}`)}
@@ -51,14 +51,16 @@ export function RankStep({ sources, choice, onChange }: RankStepProps) {
           />
         )}
       </Card>
-      <SourceOptions sources={sources} choice={choice} onChange={onChange} />
+      {sources.length > 0 && (
+        <SourceOptions sources={sources} choice={choice} onChange={onChange} />
+      )}
     </Grid>
   );
 }
 
 function SourceOptions({ sources, choice, onChange }: RankStepProps) {
   const { t } = useTranslation();
-  const { getTitle } = useCalculationLabels();
+  const { getCalculationTitle } = useCalculationLabels();
   const formatRanks = useRanksFormatter();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const visibleSources = sources.filter(
@@ -71,7 +73,11 @@ function SourceOptions({ sources, choice, onChange }: RankStepProps) {
           key={source.id}
           icon={source.calculation ? "calculator" : "ribbon"}
           accent={source.calculation ? "purple" : "amber"}
-          title={source.calculation ? getTitle(source.calculation) : t("candidate.official.title")}
+          title={
+            source.calculation
+              ? getCalculationTitle(source.calculation)
+              : t("candidate.official.title")
+          }
           description={formatRanks(source.ranks, source.scoreTypes.slice(0, 1))}
           isSelected={source.id === choice.source?.id}
           onPress={() =>

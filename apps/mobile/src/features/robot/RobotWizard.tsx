@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { Button } from "@/components/Button";
 import { Figure } from "@/components/Figure";
+import { MascotTip } from "@/components/MascotTip";
 import { ScrollBody } from "@/components/Screen";
 import { StepHeading, Wizard } from "@/components/Wizard";
 import type { CandidateRanks } from "@/features/candidate/ranks";
@@ -129,6 +130,9 @@ export function RobotWizard({
               onChangeName={setNameText}
               onAddedToList={onSaved}
             />
+          )}
+          {step !== "suggestions" && step !== "save" && (
+            <MascotTip title={t("common.tip")} text={t(`robot.step.${step}.tip`)} />
           )}
         </ScrollBody>
       )}

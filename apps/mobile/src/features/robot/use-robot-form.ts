@@ -4,6 +4,7 @@ import { assessProgramme } from "@/features/admission/assessment";
 import { calculationStore } from "@/features/calculator/calculation-store";
 import { officialRanksStore } from "@/features/candidate/candidate-store";
 import { createProgrammeReference } from "@/features/candidate/programme-reference";
+import type { CandidateRanks } from "@/features/candidate/ranks";
 import type { Catalogue } from "@/features/catalogue/catalogue";
 import type { Programme, ScoreType } from "@/features/catalogue/types";
 import { DEFAULT_SORT_ORDERS, sortProgrammes } from "@/features/explore/table/list-programmes";
@@ -36,8 +37,10 @@ export function useRobotForm(catalogue: Catalogue, preset: RobotPreset | undefin
   const [selectedCodes, setSelectedCodes] = useState<string[]>([]);
 
   const { scoreType } = choice;
-  const ranks = getChosenRanks(choice);
-  const rank = ranks[scoreType]?.rank;
+  const chosenRank = getChosenRanks(choice)[scoreType];
+  const rank = chosenRank?.rank;
+  // The other types of a list follow the candidate's own ranks.
+  const ranks: CandidateRanks = chosenRank ? { [scoreType]: chosenRank } : {};
   const query = useMemo(
     () => (rank === undefined ? null : { scoreType, rank, strategy, filters }),
     [scoreType, rank, strategy, filters],

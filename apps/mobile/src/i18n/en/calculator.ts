@@ -28,22 +28,27 @@ export const calculator = {
       TYT: {
         title: "How did TYT go?",
         description: "Enter your answers in the basic test to see your nets.",
+        tip: "Four wrong answers cancel one right answer. A blank costs nothing.",
       },
       AYT: {
         title: "Now AYT",
         description: "Leave blank the field tests that you did not take.",
+        tip: "One AYT net is usually worth about twice a TYT net.",
       },
       YDT: {
         title: "The language test",
         description: "Your DİL score comes from YDT.",
+        tip: "The coefficients are those of the English paper. Other languages may score differently.",
       },
       diploma: {
         title: "Your diploma grade",
         description: "Still at school? Enter the average that you expect.",
+        tip: "Your OBP is five times your grade. 12% of it is added to your score.",
       },
       review: {
         title: "All correct?",
         description: "Take a last look, then see your scores and rank.",
+        tip: "Enter every mock exam, and Scores will chart your progress.",
       },
     },
     scoreTypes: "Which scores do you want?",
@@ -86,7 +91,7 @@ export const calculator = {
     netGainsHint: "By {{year}} coefficients and ranks.",
     subject: "Subject",
     pointGain: "Points",
-    rankGain: "Ranks up",
+    rankGain: "Rank gain",
     recalculate: "Recalculate",
     useInRobot: "Use in robot",
   },
@@ -104,7 +109,7 @@ export const calculator = {
     worse: "Down {{change}} since the previous exam",
     same: "No change since the previous exam",
     unit: {
-      rank: "{{amount}} in rank",
+      rank: "{{amount}} places",
       placement: "{{amount}} points",
       totalNet: "{{amount}} nets",
     },

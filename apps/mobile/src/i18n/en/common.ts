@@ -11,6 +11,7 @@ export const common = {
   next: "Next",
   retry: "Try again",
   save: "Save",
+  tip: "Good to know",
   undo: "Undo",
   stepProgress: "Step {{stepNumber}} of {{stepCount}}",
   tabs: {

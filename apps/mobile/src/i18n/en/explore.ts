@@ -64,7 +64,7 @@ export const explore = {
     descending: "Descending",
     quota: "Quota {{quota}} · Filled {{filled}}",
     noHistory: "No earlier results",
-    lastAdmitted: "last in",
+    lastAdmitted: "last admitted",
     rankNeeded: "Rank needed for your chances ({{scoreTypes}})",
   },
   column: {

@@ -60,7 +60,7 @@ export const lists = {
   check: {
     title: "List check",
     needsCatalogue: "Risks and chances appear once score data is downloaded.",
-    placed: "In {{year}} this order would have placed you in entry {{position}}.",
+    placed: "In {{year}} you would have got entry {{position}}.",
     notPlaced: "In {{year}} this list would not have placed you.",
     pastYears: "Where would you have been placed?",
     pastYearsHint:
@@ -118,6 +118,7 @@ export const lists = {
     matchMessage: "The same codes, in the same order. Remember to confirm in AİS.",
     missing: "Missing in AİS: {{code}} (entry {{listPosition}})",
     extra: "Not in your list: {{code}} (position {{aisPosition}} in AİS)",
-    misplaced: "Misplaced: {{code}} is {{aisPosition}} in AİS and {{listPosition}} in your list",
+    misplaced:
+      "Misplaced: {{code}} is at position {{aisPosition}} in AİS and {{listPosition}} in your list",
   },
 };

@@ -6,15 +6,18 @@ export const robot = {
     rank: {
       title: "Which rank shall we use?",
       description: "Pick a calculation, or type in a rank.",
+      tip: "Choose by rank, not by score: scores swing far more from year to year.",
     },
     strategy: {
       title: "How much risk?",
       description: "It sets the mix of suggestions. You can change it later.",
+      tip: "You are placed in the first entry that your rank reaches, so a risky one at the top does not hurt those below.",
     },
     filters: {
       title: "What are you looking for?",
       description:
         "All optional. Abroad, open and distance programmes are left out unless you select them.",
+      tip: "Start with a few departments. You can come back and add more without losing your picks.",
     },
     suggestions: {
       title: "Programmes for you",

@@ -35,6 +35,6 @@ export const admission: typeof english = {
     chance:
       "Taban sıralar her yıl değişir. Geçmişteki değişimlere bakarak yeni tabanın senin sırana kadar inme olasılığını tahmin ederiz. Bu yüzden güvenli bir programda da şansın düşük olabilir.",
     caveat:
-      "Şans, sıralamanı kesin kabul eder. Sıralaman tahminiyse gerçeği çok farklı çıkabilir. Yerleşme garantisi yoktur.",
+      "Hesaplamada sıralaman kesin kabul edilir. Sıralaman tahminiyse gerçeği çok farklı çıkabilir. Yerleşme garantisi yoktur.",
   },
 };

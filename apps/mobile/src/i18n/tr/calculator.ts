@@ -10,14 +10,14 @@ export const calculator: typeof english = {
   yourNets: "Netlerin",
   estimatedRank: "Tahmini sıralama",
   placementScore: "Yerleştirme puanı",
-  diplomaContribution: "Diploma katkısı",
+  diplomaContribution: "OBP (diploma) katkısı",
   notEligible: "Hesaplanmadı",
   outsideTable: "Tablo dışı",
   deleted: "Hesaplama silindi",
   missingRank: {
     lowBasicScore: "TYT ham puanın {{minScore}} barajının altında",
     noBasicNet: "TYT Türkçe ya da matematikte 0,5 net gerekir",
-    noFieldNet: "{{scoreType}} testinde 0,5 net gerekir",
+    noFieldNet: "{{scoreType}} alan testlerinden birinde 0,5 net gerekir",
     outsideTable: "Puanın sıralama tablosundaki en düşük puanın altında",
   },
   metric: {
@@ -30,22 +30,27 @@ export const calculator: typeof english = {
       TYT: {
         title: "TYT nasıl geçti?",
         description: "Doğru ve yanlış sayılarını gir, netini biz hesaplayalım.",
+        tip: "Dört yanlış bir doğruyu götürür. Boş bıraktıkların netini düşürmez.",
       },
       AYT: {
         title: "Sıra AYT'de",
         description: "Çözmediğin testleri boş bırakabilirsin.",
+        tip: "Bir AYT neti çoğunlukla iki TYT neti kadar puan getirir.",
       },
       YDT: {
         title: "Yabancı dil testi",
         description: "DİL puanın YDT netinle hesaplanır.",
+        tip: "Katsayılar İngilizce testine göredir. Diğer dillerde puanın farklı çıkabilir.",
       },
       diploma: {
         title: "Diploma notun kaç?",
         description: "Henüz mezun değilsen beklediğin ortalamayı yaz.",
+        tip: "OBP, diploma notunun beş katıdır. Puanına OBP'nin %12'si eklenir.",
       },
       review: {
         title: "Her şey doğru mu?",
         description: "Son bir kez göz at, sonra puanını ve sıranı gör.",
+        tip: "Her denemeni girersen gelişimini Puanlarım'daki grafikte izleyebilirsin.",
       },
     },
     scoreTypes: "Hangi puanları istiyorsun?",
@@ -88,7 +93,7 @@ export const calculator: typeof english = {
     netGainsHint: "{{year}} katsayılarına ve sıralamalarına göre.",
     subject: "Ders",
     pointGain: "Puan",
-    rankGain: "Sıra öne",
+    rankGain: "Sıra kazancı",
     recalculate: "Yeniden hesapla",
     useInRobot: "Robotta kullan",
   },

@@ -13,6 +13,7 @@ export const common: typeof english = {
   next: "İleri",
   retry: "Tekrar dene",
   save: "Kaydet",
+  tip: "Aklında olsun",
   undo: "Geri al",
   stepProgress: "Adım {{stepNumber}}, toplam {{stepCount}}",
   tabs: {

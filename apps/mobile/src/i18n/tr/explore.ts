@@ -44,7 +44,7 @@ export const explore: typeof english = {
       tuitions: "Ücret ve burs",
       educationTypes: "Öğretim türü",
     },
-    shownRestrictions: "Dahil edilen özel kontenjanlar",
+    shownRestrictions: "Dahil edilen koşullu programlar",
     degreeLevel: {
       associate: "2 yıllık (ön lisans)",
       bachelor: "4 yıl ve üzeri (lisans)",

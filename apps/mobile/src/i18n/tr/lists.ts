@@ -10,9 +10,9 @@ export const lists: typeof english = {
   emptyMessage: "Robot sırana uygun programlar önersin ya da boş bir listeyle başla.",
   openRobot: "Robotla oluştur",
   orderWarning_one:
-    "{{positions}}. tercihin riskli ve güvenli olan {{safePosition}}. tercihin altında. Daha çok istiyorsan yukarı taşı.",
+    "Riskli olan {{positions}}. tercihin, güvenli olan {{safePosition}}. tercihinin altında. Daha çok istiyorsan yukarı taşı.",
   orderWarning_other:
-    "{{positions}} numaralı tercihlerin riskli ve güvenli olan {{safePosition}}. tercihin altında. Daha çok istiyorsan yukarı taşı.",
+    "Riskli olan {{positions}} numaralı tercihlerin, güvenli olan {{safePosition}}. tercihinin altında. Daha çok istiyorsan yukarı taşı.",
   error: {
     name: "1 ile {{maxLength}} karakter arasında bir ad gir.",
     alreadyAdded: "Bu listede zaten var.",
@@ -62,7 +62,7 @@ export const lists: typeof english = {
   check: {
     title: "Liste kontrolü",
     needsCatalogue: "Risk ve şanslar puan verileri inince görünür.",
-    placed: "Bu sırayla {{year}} yılında {{position}}. tercihine yerleşirdin.",
+    placed: "Bu listeyle {{year}} yılında {{position}}. tercihine yerleşirdin.",
     notPlaced: "Bu listeyle {{year}} yılında yerleşemezdin.",
     pastYears: "Nereye yerleşirdin?",
     pastYearsHint:

@@ -8,15 +8,18 @@ export const robot: typeof english = {
     rank: {
       title: "Hangi sıralamayla bakalım?",
       description: "Bir hesaplamanı seç ya da sıralamanı kendin yaz.",
+      tip: "Tercihini puana değil sıralamaya göre yap; puanlar yıldan yıla çok daha fazla oynar.",
     },
     strategy: {
       title: "Ne kadar risk alalım?",
       description: "Önerileri buna göre dağıtırız. Sonra değiştirebilirsin.",
+      tip: "Sıralamanın yettiği ilk tercihe yerleşirsin; üste yazdığın riskli bir tercih alttakilerin şansını azaltmaz.",
     },
     filters: {
       title: "Ne arıyorsun?",
       description:
         "Hepsi isteğe bağlı. Yurt dışı, açık ve uzaktan öğretim, sen seçmedikçe önerilmez.",
+      tip: "Birkaç bölümle başla. Seçtiklerini kaybetmeden geri dönüp yenilerini ekleyebilirsin.",
     },
     suggestions: {
       title: "Sana uygun programlar",

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { EmptyState } from "@/components/EmptyState";
 import type { Catalogue } from "@/features/catalogue/catalogue";
+import { useHardwareBack } from "@/lib/use-hardware-back";
 import type { DetailTarget } from "@/navigation/routes";
 
 import { DetailPane } from "./DetailPane";
@@ -16,6 +17,8 @@ interface DetailStackProps {
 /** The second pane of Explore. Earlier pages stay mounted below the last, keeping their state. */
 export function DetailStack({ catalogue, targets, onChange }: DetailStackProps) {
   const { t } = useTranslation();
+  useHardwareBack(targets.length > 1 ? () => onChange(targets.slice(0, -1)) : undefined);
+
   if (targets.length === 0) {
     return (
       <EmptyState

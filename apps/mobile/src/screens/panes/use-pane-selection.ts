@@ -7,9 +7,9 @@ export function usePaneSelection<Item extends { id: string }>(
   records: Item[],
   openScreen: (id: string) => void,
 ) {
-  const { isTablet } = useWindowClass();
+  const { hasPanes } = useWindowClass();
   const [selectedId, setSelectedId] = useState<string>();
-  if (!isTablet) return { selectedRecord: undefined, openRecord: openScreen };
+  if (!hasPanes) return { selectedRecord: undefined, openRecord: openScreen };
   return {
     selectedRecord: records.find(({ id }) => id === selectedId) ?? records[0],
     openRecord: setSelectedId,

@@ -10,7 +10,7 @@ import { calculateNetGains } from "../net-gains";
 import type { ScoringModel } from "../scoring";
 import { useCalculationLabels } from "../use-calculation-labels";
 
-const COLUMN_WEIGHTS = [10, 3, 4];
+const COLUMN_WEIGHTS = [10, 3, 5.5];
 
 export function NetGainsCard({
   calculation,

@@ -55,6 +55,7 @@ export function CountStepper({
         inputMode="numeric"
         maxLength={4}
         maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
+        isCentered
         selectTextOnFocus
         style={styles.input}
         leading={
@@ -82,7 +83,6 @@ export function CountStepper({
 
 const useStyles = createStylesHook((colors) => ({
   input: {
-    textAlign: "center",
     fontFamily: fontFamily.extraBold,
     fontSize: typography.subheading.fontSize,
   },

@@ -5,6 +5,7 @@ import { useStore } from "zustand";
 import { type Action, Button } from "@/components/Button";
 import { Figure } from "@/components/Figure";
 import { Grid } from "@/components/Grid";
+import { MascotTip } from "@/components/MascotTip";
 import { ScrollBody } from "@/components/Screen";
 import { Column } from "@/components/Stack";
 import { StepHeading, Wizard } from "@/components/Wizard";
@@ -92,6 +93,7 @@ export function DraftEditor({
             <DraftNets draftStore={draftStore} subjects={askedSubjects} />
           )}
         </Grid>
+        <MascotTip title={t("common.tip")} text={t(`calculator.wizard.step.${step}.tip`)} />
       </ScrollBody>
     </Wizard>
   );

@@ -32,6 +32,7 @@ export function CityPicker({
         <SearchField label={t("explore.search.city")} query={query} onChange={setQuery} />
       </Toolbar>
       <CardList
+        key={query}
         data={cities}
         ListEmptyComponent={NoMatchState}
         renderItem={({ item }) => (

@@ -6,6 +6,7 @@ import { SearchField } from "@/components/SearchField";
 import { useCandidateRanks } from "@/features/candidate/candidate-store";
 import type { Department } from "@/features/catalogue/types";
 
+import { NO_FILTERS } from "../filters/programme-filters";
 import { listDepartmentNames } from "../search/search-index";
 import { useTextFilter } from "../search/use-text-filter";
 import { ProgrammeTable, type ProgrammeTableProps } from "../table/ProgrammeTable";
@@ -14,7 +15,10 @@ function getSearchText(department: Department): string {
   return listDepartmentNames(department).join(" ");
 }
 
-interface SearchableProgrammeTableProps extends Omit<ProgrammeTableProps, "rowOptions"> {
+interface SearchableProgrammeTableProps extends Pick<
+  ProgrammeTableProps,
+  "catalogue" | "programmes" | "rowTitle"
+> {
   onOpenProgramme: (programmeCode: string) => void;
   /** Shown above the search field. */
   children?: ReactNode;
@@ -30,6 +34,7 @@ export function SearchableProgrammeTable({
   const { t } = useTranslation();
   const ranks = useCandidateRanks();
   const [query, setQuery] = useState("");
+  const [filters, setFilters] = useState(NO_FILTERS);
   const departments = useTextFilter(tableProps.catalogue.departments, query, getSearchText);
   const matchingProgrammes = useMemo(() => {
     const departmentNames = new Set(departments.map(({ name }) => name));
@@ -42,6 +47,9 @@ export function SearchableProgrammeTable({
         <SearchField label={t("explore.search.programme")} query={query} onChange={setQuery} />
       </Toolbar>
       <ProgrammeTable
+        key={query}
+        filters={filters}
+        onChangeFilters={setFilters}
         {...tableProps}
         programmes={matchingProgrammes}
         rowOptions={{ ranks, onOpenProgramme }}

@@ -66,6 +66,7 @@ export function UniversityList({ catalogue, onOpenUniversity }: UniversityListPr
         </ChipScroller>
       </Toolbar>
       <CardList
+        key={query}
         data={universities}
         ListHeaderComponent={
           <ListCaption text={t("explore.universityCount", { count: universities.length })} />

@@ -85,6 +85,7 @@ function OptionListModal({
         <SearchField label={t("explore.search.options")} query={query} onChange={setQuery} />
       </Toolbar>
       <CardList
+        key={query}
         data={matchingOptions}
         extraData={selection}
         ListEmptyComponent={NoMatchState}

@@ -10,6 +10,7 @@ import { joinDetails } from "@/lib/text";
 
 import { listLargestDepartments, searchDepartments, type SearchMatch } from "./search-departments";
 import { SuggestionList } from "./SuggestionList";
+import { NO_FILTERS } from "../filters/programme-filters";
 import { ProgrammeTable } from "../table/ProgrammeTable";
 import type { RowOptions } from "../table/ProgrammeTableRow";
 
@@ -33,7 +34,10 @@ export function DepartmentSearch({
 }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState("");
-  const [selectedMatch, setSelectedMatch] = useState<SearchMatch>();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const [selection, setSelection] = useState<{ match: SearchMatch; catalogue: Catalogue }>();
+  // A match holds programmes, so it does not outlive its catalogue.
+  const selectedMatch = selection?.catalogue === catalogue ? selection.match : undefined;
   const hasQuery = query.trim() !== "";
   const matches = useMemo(
     () => (hasQuery ? searchDepartments(catalogue, query) : listLargestDepartments(catalogue)),
@@ -44,13 +48,13 @@ export function DepartmentSearch({
 
   function changeQuery(text: string) {
     setQuery(text);
-    setSelectedMatch(undefined);
+    setSelection(undefined);
   }
 
   function selectMatch(match: SearchMatch) {
     Keyboard.dismiss();
     setQuery(getMatchLabel(match));
-    setSelectedMatch(match);
+    setSelection({ match, catalogue });
   }
 
   function selectBestMatch() {
@@ -88,9 +92,12 @@ export function DepartmentSearch({
           programmes={openMatch.programmes}
           rowTitle={ROW_TITLES[openMatch.kind]}
           rowOptions={rowOptions}
+          filters={filters}
+          onChangeFilters={setFilters}
         />
       ) : (
         <SuggestionList
+          key={query}
           catalogue={catalogue}
           matches={matches}
           caption={hasQuery ? undefined : t("explore.search.largestDepartments")}

@@ -11,7 +11,11 @@ import { SampleNotice } from "@/features/catalogue/CatalogueNotices";
 import type { Programme } from "@/features/catalogue/types";
 
 import { FilterModal } from "../filters/FilterModal";
-import { countChangedFilters, NO_FILTERS } from "../filters/programme-filters";
+import {
+  countChangedFilters,
+  NO_FILTERS,
+  type ProgrammeFilters,
+} from "../filters/programme-filters";
 import { NoMatchState } from "../NoMatchState";
 import { DEFAULT_SORT_ORDERS, listProgrammes, type SortOrder } from "./list-programmes";
 import { ProgrammeTableRow, type RowOptions, type RowTitle } from "./ProgrammeTableRow";
@@ -23,6 +27,8 @@ export interface ProgrammeTableProps {
   programmes: Programme[];
   rowTitle: RowTitle;
   rowOptions: RowOptions;
+  filters: ProgrammeFilters;
+  onChangeFilters: (filters: ProgrammeFilters) => void;
 }
 
 export function ProgrammeTable({
@@ -30,9 +36,10 @@ export function ProgrammeTable({
   programmes,
   rowTitle,
   rowOptions,
+  filters,
+  onChangeFilters,
 }: ProgrammeTableProps) {
   const { t } = useTranslation();
-  const [filters, setFilters] = useState(NO_FILTERS);
   const [sortOrder, setSortOrder] = useState<SortOrder>(DEFAULT_SORT_ORDERS.minRank);
   const [isFiltering, setIsFiltering] = useState(false);
   const rows = useMemo(
@@ -71,7 +78,7 @@ export function ProgrammeTable({
     <EmptyState
       title={t("explore.filters.emptyTitle")}
       message={t("explore.filters.emptyMessage")}
-      action={{ label: t("explore.filters.clearAll"), onPress: () => setFilters(NO_FILTERS) }}
+      action={{ label: t("explore.filters.clearAll"), onPress: () => onChangeFilters(NO_FILTERS) }}
     />
   );
 
@@ -97,7 +104,7 @@ export function ProgrammeTable({
           catalogue={catalogue}
           filters={filters}
           matchCount={rows.length}
-          onChange={setFilters}
+          onChange={onChangeFilters}
           onClose={() => setIsFiltering(false)}
         />
       )}

@@ -57,7 +57,7 @@ export function ProgrammeTableRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatInteger } = useFormatters();
-  const { getSummary } = useProgrammeLabels(catalogue);
+  const { formatProgrammeSummary } = useProgrammeLabels(catalogue);
   const latestYear = getLatestYear(programme);
   const assessment = assessProgramme(programme, ranks[programme.scoreType]?.rank);
   const quotaText = latestYear
@@ -92,7 +92,7 @@ export function ProgrammeTableRow({
         </Row>
         {rowTitle === "both" && <AppText>{getUniversity(catalogue, programme).name}</AppText>}
         <AppText variant="caption" color="secondaryText">
-          {getSummary(programme, { isNameShown: rowTitle !== "university" })}
+          {formatProgrammeSummary(programme, { isNameShown: rowTitle !== "university" })}
         </AppText>
         <AppText variant="caption" color="secondaryText">
           {joinDetails([t(`catalogue.scoreType.${programme.scoreType}`), quotaText])}
@@ -136,7 +136,7 @@ function Cutoff({ catalogue, programme, hasAction }: CutoffProps) {
         )}
       </View>
       <AppText
-        variant="strong"
+        variant={latestYear?.minRank ? "strong" : "badge"}
         align="right"
         maxFontSizeMultiplier={MAX_FIGURE_FONT_SCALE}
         style={styles.rank}

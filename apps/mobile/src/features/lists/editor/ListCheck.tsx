@@ -17,6 +17,7 @@ export function ListCheck({ list }: { list: PreferenceList }) {
   const entries = useAssessedEntries(list);
   if (!entries) return <Notice message={t("lists.check.needsCatalogue")} />;
 
+  const hasRank = entries.some(({ rank }) => rank !== undefined);
   const warnings = listWarnings(entries);
   return (
     <>
@@ -31,20 +32,22 @@ export function ListCheck({ list }: { list: PreferenceList }) {
           message={t(`lists.check.warning.${kind}`, { positions: positions.join(", ") })}
         />
       ))}
-      <Card title={t("lists.check.pastYears")} description={t("lists.check.pastYearsHint")}>
-        {simulatePlacements(entries).map(({ year, entry }) => (
-          <Row key={year} gap="md" accessible>
-            <AppText variant="strong">{year}</AppText>
-            <Column fill>
-              {entry ? (
-                <EntryLabel position={entry.position} reference={entry} />
-              ) : (
-                <AppText color="secondaryText">{t("lists.check.noPlacement")}</AppText>
-              )}
-            </Column>
-          </Row>
-        ))}
-      </Card>
+      {hasRank && (
+        <Card title={t("lists.check.pastYears")} description={t("lists.check.pastYearsHint")}>
+          {simulatePlacements(entries).map(({ year, entry }) => (
+            <Row key={year} gap="md" accessible>
+              <AppText variant="strong">{year}</AppText>
+              <Column fill>
+                {entry ? (
+                  <EntryLabel position={entry.position} reference={entry} />
+                ) : (
+                  <AppText color="secondaryText">{t("lists.check.noPlacement")}</AppText>
+                )}
+              </Column>
+            </Row>
+          ))}
+        </Card>
+      )}
     </>
   );
 }

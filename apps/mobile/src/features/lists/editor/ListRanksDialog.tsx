@@ -1,9 +1,10 @@
 import { useTranslation } from "react-i18next";
 
+import { useCandidateRanks } from "@/features/candidate/candidate-store";
 import { RanksDialog } from "@/features/candidate/RanksDialog";
 
 import { setListRanks } from "../list-edits";
-import { updateList, useListRanks } from "../list-store";
+import { updateList } from "../list-store";
 import type { PreferenceList } from "../preference-list";
 
 export function ListRanksDialog({ list, onClose }: { list: PreferenceList; onClose: () => void }) {
@@ -12,7 +13,8 @@ export function ListRanksDialog({ list, onClose }: { list: PreferenceList; onClo
     <RanksDialog
       title={t("lists.ranks.edit")}
       description={t("lists.ranks.description")}
-      initialRanks={useListRanks(list)}
+      initialRanks={list.ranks}
+      fallbackRanks={useCandidateRanks()}
       editedSource="manual"
       onSave={(ranks) => updateList(list.id, (current) => setListRanks(current, ranks))}
       onClose={onClose}
