@@ -1,6 +1,7 @@
 package main
 
 import (
+	"errors"
 	"fmt"
 
 	"github.com/spf13/cobra"
@@ -18,8 +19,10 @@ func newConvertCommand() *cobra.Command {
 The input directory holds the reference files or an earlier catalogue, and is not changed.
 Each WORKBOOK is Table 3 or Table 4 of the placement results or of the quota guide, as
 .xls or .xlsx. Pass both tables of each, in any order. A new year needs its quota guide.`,
-		Args: cobra.MinimumNArgs(1),
 		RunE: func(command *cobra.Command, workbookPaths []string) error {
+			if len(workbookPaths) == 0 {
+				return errors.New(`expected at least 1 WORKBOOK argument; see "siram convert --help"`)
+			}
 			options.WorkbookPaths = workbookPaths
 			summary, err := convert.Run(command.Context(), options)
 			if err != nil {

@@ -112,6 +112,18 @@ func TestServedDocumentEqualsExport(t *testing.T) {
 	assertServedDocumentEqualsExport(t, writeCatalogueDirectory(t, cataloguetest.BuildCatalogue("2026.1")), "2026.1")
 }
 
+func TestServeAnswersHEADWithDocumentLength(t *testing.T) {
+	t.Parallel()
+	databaseURL := postgrestest.CreateDatabase(t)
+	expected := len(publishLargeDocument(t, databaseURL))
+
+	response, err := http.Head(startServer(t, databaseURL).baseURL + "/catalogue?version=2026.1")
+
+	require.NoError(t, err)
+	defer response.Body.Close()
+	assert.Equal(t, int64(expected), response.ContentLength)
+}
+
 func TestServeStartsWithoutDatabase(t *testing.T) {
 	t.Parallel()
 

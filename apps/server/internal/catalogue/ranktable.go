@@ -67,15 +67,15 @@ func findLongestAscendingSubsequence(points []RankPoint) []RankPoint {
 
 // dropRedundantPoints removes the points that interpolation between the remaining ones reproduces.
 func dropRedundantPoints(points []RankPoint) []RankPoint {
-	kept := []RankPoint{points[0]}
+	retainedPoints := []RankPoint{points[0]}
 	startIndex := 0
 	for index := 1; index < len(points); index++ {
 		if index == len(points)-1 || !isLinearSegment(points[startIndex:index+2]) {
-			kept = append(kept, points[index])
+			retainedPoints = append(retainedPoints, points[index])
 			startIndex = index
 		}
 	}
-	return kept
+	return retainedPoints
 }
 
 func isLinearSegment(points []RankPoint) bool {

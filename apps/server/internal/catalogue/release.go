@@ -2,8 +2,8 @@ package catalogue
 
 import "slices"
 
-// releaseYearCount is the number of years, ending at the data year, that a release covers.
-const releaseYearCount = 4
+// ReleaseYearCount is the number of years, ending at the data year, that a release covers.
+const ReleaseYearCount = 4
 
 // Release is what one catalogue version publishes: the catalogue's recent years and the values derived from it.
 // Storing the derived values keeps a published version unchanged when a later server derives them differently.
@@ -52,7 +52,7 @@ func NewRelease(c *Catalogue, forecasts map[string]Forecast) *Release {
 }
 
 func (c *Catalogue) isReleasedYear(year int) bool {
-	return year <= c.ExamConfig.DataYear && year > c.ExamConfig.DataYear-releaseYearCount
+	return year <= c.ExamConfig.DataYear && year > c.ExamConfig.DataYear-ReleaseYearCount
 }
 
 func (c *Catalogue) releaseProgramme(programme Programme, forecasts map[string]Forecast) ReleasedProgramme {

@@ -7,16 +7,18 @@ import (
 	"strings"
 
 	"siram/internal/catalogue"
+	"siram/internal/forecast"
 	"siram/internal/osym"
 )
 
 const maxListedCodeCount = 40
 
-// listPendingUpdates lists what no workbook can supply. Each item starts with the file to edit.
+// listPendingUpdates lists what the workbooks did not supply. Each item starts with the name of a file.
 func listPendingUpdates(input, output *catalogue.Catalogue, offered []*entry) []string {
 	updates := slices.Concat(
 		listDistributionUpdates(output),
 		listDataYearUpdates(output),
+		listHistoryUpdates(output),
 		listConditionUpdates(input, output),
 		listProgrammeUpdates(offered),
 		listUniversityUpdates(output.Universities, offered),
@@ -29,10 +31,11 @@ func listPendingUpdates(input, output *catalogue.Catalogue, offered []*entry) []
 }
 
 func listDistributionUpdates(output *catalogue.Catalogue) []string {
+	firstReleasedYear := output.ExamConfig.DataYear - catalogue.ReleaseYearCount + 1
 	unrankedCounts := map[int]int{}
 	for _, programme := range output.Programmes {
 		for _, row := range programme.History {
-			if needsEstimate(row) && row.MinRank == nil {
+			if row.Year >= firstReleasedYear && row.IsFilled() && row.MinRank == nil {
 				unrankedCounts[row.Year]++
 			}
 		}
@@ -57,6 +60,15 @@ func listDataYearUpdates(output *catalogue.Catalogue) []string {
 	return append(updates, fmt.Sprintf(
 		"exam_config.csv: set data_year to %[1]d and enter the next exam's dates; until then the %[1]d results are not published",
 		resultYear))
+}
+
+func listHistoryUpdates(output *catalogue.Catalogue) []string {
+	if len(forecast.PredictCutoffs(output)) > 0 {
+		return nil
+	}
+	return []string{
+		"programme_history.csv: convert earlier years' workbooks; the app shows no admission chance without three years of ranks",
+	}
 }
 
 // listConditionUpdates shows when ÖSYM added or renumbered conditions, which can change rank requirements.

@@ -39,6 +39,7 @@ var invalidEditsByFile = map[string][]invalidEdit{
 	"universities.csv": {
 		{"İzmir", "", ` line 2: city "" must not be blank`},
 		{"İzmir", "\xDDzmir", `: line 2 is not UTF-8 text; save the file as "CSV UTF-8"`},
+		{"İzmir", "Ä°zmir", `: line 2 has the misdecoded letter "Ä°"; import the original file as UTF-8`},
 		{"kind", "type", `: the header row is missing these columns: kind`},
 		{"aliases", "aliases,City", `: the header has more than one city column`},
 		{"İzmir", `"İzmir`, `: parse error on line 2`},
@@ -59,6 +60,7 @@ var invalidEditsByFile = map[string][]invalidEdit{
 	historyFile: {
 		{"12000", "12.000", ` line 2: min_rank "12.000" is ambiguous`},
 		{"412.345", "412,345", ` line 2: the row has 7 cells and the header has 6`},
+		{",50,0\n", "", ` line 3: the row has 4 cells and the header has 6; look for a missing cell`},
 		{"412.345", "41.2", ` line 2: min_score "41.2" is not between 100 and 600`},
 		{"190010001,2025", "190010009,2025", ` line 3: programme_code "190010009" is not in programmes.csv`},
 		{"2025", "2026", ` line 3: programme_code "190010001" is a duplicate of line 2`},
@@ -130,4 +132,10 @@ func TestReadCatalogueRejectsTooManyRows(t *testing.T) {
 	_, err := csvfile.ReadCatalogue(directory)
 
 	assert.EqualError(t, err, "programme_history.csv: the row count exceeds the limit of 2000000")
+}
+
+func TestReadCatalogueNamesConvertCommandForReferenceFiles(t *testing.T) {
+	_, err := csvfile.ReadCatalogue(writeDirectoryWithout(t, "programmes.csv", historyFile))
+
+	assert.ErrorContains(t, err, `has no programmes.csv and programme_history.csv; "siram convert" creates them`)
 }

@@ -11,25 +11,6 @@ import (
 	"siram/internal/errorlist"
 )
 
-// ReadCatalogue reads a complete catalogue directory. Its error has one line for each
-// invalid cell, naming the file, line, column and value.
-func ReadCatalogue(directory string) (*catalogue.Catalogue, error) {
-	result, err := readDirectory(directory, true)
-	if err != nil {
-		return nil, err
-	}
-	if err := checkDataYearResults(result); err != nil {
-		return nil, fmt.Errorf("%s: %w", historySchema.fileName, err)
-	}
-	return result, nil
-}
-
-// ReadReference is like ReadCatalogue, but accepts a directory whose programme files are
-// absent or lack the results of the data year.
-func ReadReference(directory string) (*catalogue.Catalogue, error) {
-	return readDirectory(directory, hasFile(directory, programmeSchema) || hasFile(directory, historySchema))
-}
-
 // directoryReader holds what the files of one directory share while they are read.
 type directoryReader struct {
 	directory   string
@@ -40,7 +21,26 @@ type directoryReader struct {
 	isIncomplete map[string]bool
 }
 
-func readDirectory(directory string, includeProgrammes bool) (*catalogue.Catalogue, error) {
+// ReadCatalogue reads a complete catalogue directory. Its error has one line for each
+// invalid cell, naming the file, line, column and value.
+func ReadCatalogue(directory string) (*catalogue.Catalogue, error) {
+	result, err := ReadReference(directory)
+	if err != nil {
+		return nil, err
+	}
+	if !hasFile(directory, programmeSchema) {
+		return nil, fmt.Errorf(`%s has no %s and %s; "siram convert" creates them from ÖSYM's workbooks`,
+			directory, programmeSchema.fileName, historySchema.fileName)
+	}
+	if err := checkDataYearResults(result); err != nil {
+		return nil, fmt.Errorf("%s: %w", historySchema.fileName, err)
+	}
+	return result, nil
+}
+
+// ReadReference is like ReadCatalogue, but accepts a directory whose programme files are
+// absent or lack the results of the data year.
+func ReadReference(directory string) (*catalogue.Catalogue, error) {
 	if _, err := os.ReadDir(directory); err != nil {
 		return nil, fmt.Errorf("read catalogue directory: %w", err)
 	}
@@ -62,7 +62,7 @@ func readDirectory(directory string, includeProgrammes bool) (*catalogue.Catalog
 	if hasFile(directory, conditionSchema) {
 		result.Conditions = d.readConditions()
 	}
-	if includeProgrammes {
+	if hasFile(directory, programmeSchema) || hasFile(directory, historySchema) {
 		result.Programmes = d.readProgrammes()
 		d.attachHistory(result.Programmes, result.ExamConfig.DataYear)
 	}
@@ -81,18 +81,18 @@ func hasFile(directory string, fileSchema schema) bool {
 func (d *directoryReader) forEachRow(fileSchema schema, visit func(*row)) {
 	fileName := fileSchema.fileName
 	d.primaryKeys[fileName] = keyIndex[string]{}
-	opened, err := openTable(filepath.Join(d.directory, fileName), fileSchema)
+	fileTable, err := openTable(filepath.Join(d.directory, fileName), fileSchema)
 	if err == nil {
-		err = opened.forEachRecord(func(lineNumber int, cells []string) {
-			if len(cells) != len(opened.header) {
+		err = fileTable.forEachRecord(func(lineNumber int, cells []string) {
+			if len(cells) != len(fileTable.header) {
 				d.isIncomplete[fileName] = true
-				d.errors.Addf("%s line %d: the row has %d cells and the header has %d; quote a value that contains %q",
-					fileName, lineNumber, len(cells), len(opened.header), opened.records.Comma)
+				d.errors.Addf("%s line %d: the row has %d cells and the header has %d; "+
+					"look for a missing cell or an unquoted %q", fileName, lineNumber, len(cells), len(fileTable.header), fileTable.records.Comma)
 				return
 			}
 			visit(&row{
 				fileName: fileName, lineNumber: lineNumber, cells: cells,
-				columnIndexes: opened.columnIndexes, errors: &d.errors,
+				columnIndexes: fileTable.columnIndexes, errors: &d.errors,
 			})
 		})
 	}

@@ -5,27 +5,16 @@ import (
 	"errors"
 	"fmt"
 	"io"
-	"os"
 	"slices"
 	"strings"
-	"unicode/utf8"
-
-	"golang.org/x/text/unicode/norm"
 )
 
-const (
-	maxFileBytes     = 64 << 20
-	maxLineCount     = 2_000_000
-	maxTitleRowCount = 10
-)
+const maxTitleRowCount = 10
 
 var delimiters = []rune{',', ';', '\t'}
 
 // headerReplacer undoes Turkish casing of the letter i and removes word separators.
 var headerReplacer = strings.NewReplacer("ı", "i", "_", "", "-", "", " ", "")
-
-// whitespaceReplacer normalizes line endings and no-break spaces.
-var whitespaceReplacer = strings.NewReplacer("\r\n", "\n", "\r", "\n", "\u00A0", " ")
 
 // table is a CSV file whose records are positioned after the header row.
 type table struct {
@@ -39,50 +28,21 @@ func openTable(path string, fileSchema schema) (*table, error) {
 	if err != nil {
 		return nil, err
 	}
-	opened, err := findHeader(content, fileSchema.requiredColumns)
+	fileTable, err := findHeader(content, fileSchema.requiredColumns)
 	if err != nil {
 		return nil, err
 	}
 	for _, column := range slices.Concat(fileSchema.requiredColumns, fileSchema.optionalColumns) {
-		index := slices.Index(opened.header, normalizeHeader(column))
+		index := slices.Index(fileTable.header, normalizeHeader(column))
 		if index < 0 {
 			continue
 		}
-		if slices.Contains(opened.header[index+1:], opened.header[index]) {
+		if slices.Contains(fileTable.header[index+1:], fileTable.header[index]) {
 			return nil, fmt.Errorf("the header has more than one %s column", column)
 		}
-		opened.columnIndexes[column] = index
+		fileTable.columnIndexes[column] = index
 	}
-	return opened, nil
-}
-
-func readText(path string) (string, error) {
-	info, err := os.Stat(path)
-	if err != nil {
-		return "", err
-	}
-	if !info.Mode().IsRegular() {
-		return "", errors.New("not a regular file")
-	}
-	if info.Size() > maxFileBytes {
-		return "", fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
-	}
-	content, err := os.ReadFile(path)
-	if err != nil {
-		return "", err
-	}
-	text := whitespaceReplacer.Replace(strings.TrimPrefix(string(content), byteOrderMark))
-	lineNumber := 0
-	for line := range strings.Lines(text) {
-		lineNumber++
-		if lineNumber > maxLineCount {
-			return "", fmt.Errorf("the row count exceeds the limit of %d", maxLineCount)
-		}
-		if !utf8.ValidString(line) || strings.ContainsRune(line, 0) {
-			return "", fmt.Errorf(`line %d is not UTF-8 text; save the file as "CSV UTF-8"`, lineNumber)
-		}
-	}
-	return norm.NFC.String(text), nil
+	return fileTable, nil
 }
 
 // findHeader finds the first row that names every column. The delimiter is the one that splits that row.

@@ -9,15 +9,9 @@ import (
 	"net"
 	"net/http"
 	"time"
-
-	"github.com/robfig/cron/v3"
 )
 
 const (
-	// reloadSchedule is every fifth second of the clock, so that replicas switch to a new version together.
-	reloadSchedule = "*/5 * * * * *"
-	reloadTimeout  = 30 * time.Second
-
 	readTimeout = 10 * time.Second
 	// writeTimeout exceeds the app's deadlines: 10 s for the headers, then 60 s for the body.
 	writeTimeout   = 75 * time.Second
@@ -56,27 +50,6 @@ func Serve(ctx context.Context, address string, source ReleaseSource) error {
 	case <-ctx.Done():
 		return shutDownServer(server)
 	}
-}
-
-// startReloadJob loads the cache once before it returns, and then on reloadSchedule.
-func startReloadJob(ctx context.Context, cache *documentCache) (*cron.Cron, error) {
-	reloadCache := func() {
-		reloadCtx, cancel := context.WithTimeout(ctx, reloadTimeout)
-		defer cancel()
-		if err := cache.reload(reloadCtx); err != nil && ctx.Err() == nil {
-			slog.Error("catalogue reload failed", "error", err)
-		}
-	}
-	scheduler := cron.New(cron.WithSeconds(), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
-	if _, err := scheduler.AddFunc(reloadSchedule, reloadCache); err != nil {
-		return nil, fmt.Errorf("schedule catalogue reload: %w", err)
-	}
-	reloadCache()
-	if cache.latest.Load() == nil {
-		slog.Warn(notLoadedMessage)
-	}
-	scheduler.Start()
-	return scheduler, nil
 }
 
 func shutDownServer(server *http.Server) error {

@@ -105,3 +105,18 @@ func TestReadWorkbookRejectsTooManyRows(t *testing.T) {
 
 	assert.ErrorContains(t, err, "the row count exceeds the limit of 100000")
 }
+
+// The file is guide.xls with the container's index moved before the cells, cut before its last cell.
+func TestReadWorkbookRejectsTruncatedXLSWithIntactIndex(t *testing.T) {
+	_, err := osym.ReadWorkbook("testdata/truncated_guide.xls")
+
+	assert.ErrorContains(t, err, "(the file is truncated); download it again")
+}
+
+func TestReadWorkbookRejectsDirectory(t *testing.T) {
+	directory := t.TempDir()
+
+	_, err := osym.ReadWorkbook(directory)
+
+	assert.EqualError(t, err, directory+": is a directory; pass the workbooks that it holds")
+}

@@ -1,7 +1,6 @@
 package osym
 
 import (
-	"archive/zip"
 	"errors"
 	"fmt"
 	"os"
@@ -14,10 +13,8 @@ import (
 )
 
 const (
-	maxFileBytes     = 32 << 20
-	maxUnzippedBytes = 128 << 20
-	maxRowCount      = 100_000
-	maxColumnCount   = 100
+	maxRowCount    = 100_000
+	maxColumnCount = 100
 )
 
 // sheetRow is a row that has at least one value.
@@ -35,7 +32,7 @@ func readSheets(path string) ([][]sheetRow, error) {
 	if err := checkFile(file); err != nil {
 		return nil, err
 	}
-	workbook, err := excel.OpenReader(file, excel.WithErrorValues(true))
+	workbook, err := excel.OpenReader(truncationCheckedFile{file}, excel.WithErrorValues(true))
 	if err != nil {
 		return nil, newUnreadableError(err)
 	}
@@ -61,47 +58,6 @@ func readSheets(path string) ([][]sheetRow, error) {
 		return nil, newUnreadableError(err)
 	}
 	return sheets, nil
-}
-
-func checkFile(file *os.File) error {
-	info, err := file.Stat()
-	if err != nil {
-		return err
-	}
-	if info.Size() > maxFileBytes {
-		return fmt.Errorf("the file size of %d bytes exceeds the limit of %d MiB", info.Size(), maxFileBytes>>20)
-	}
-	format, err := excel.Detect(file)
-	switch {
-	case err != nil:
-		return newUnreadableError(err)
-	case format == excel.FormatXLSX:
-		return checkUnzippedSize(file, info.Size())
-	case format == excel.FormatXLS:
-		return nil
-	default:
-		return newUnreadableError(excel.ErrUnknownFormat)
-	}
-}
-
-// checkUnzippedSize can trust the declared sizes: archive/zip fails on an entry that exceeds its own.
-func checkUnzippedSize(file *os.File, fileSize int64) error {
-	archive, err := zip.NewReader(file, fileSize)
-	if err != nil {
-		return newUnreadableError(err)
-	}
-	remainingBytes := uint64(maxUnzippedBytes)
-	for _, entry := range archive.File {
-		if entry.UncompressedSize64 > remainingBytes {
-			return fmt.Errorf("the unzipped size exceeds the limit of %d MiB", maxUnzippedBytes>>20)
-		}
-		remainingBytes -= entry.UncompressedSize64
-	}
-	return nil
-}
-
-func newUnreadableError(cause error) error {
-	return fmt.Errorf("not a readable .xls or .xlsx workbook (%w); download it again or save it as .xlsx", cause)
 }
 
 func readCells(workbook excel.Reader) []string {

@@ -17,7 +17,7 @@ func BuildRelease(version string) *catalogue.Release {
 
 // BuildCatalogue returns a valid 2026 catalogue. Its first programme has every optional value, and its second has none.
 func BuildCatalogue(version string) *catalogue.Catalogue {
-	built := &catalogue.Catalogue{
+	source := &catalogue.Catalogue{
 		ExamConfig: catalogue.ExamConfig{
 			CatalogueVersion: version,
 			DataYear:         2026,
@@ -38,15 +38,15 @@ func BuildCatalogue(version string) *catalogue.Catalogue {
 		Programmes:  []catalogue.Programme{buildCompleteProgramme(), buildMinimalProgramme()},
 	}
 	for _, scoreType := range catalogue.ScoreTypes {
-		built.Coefficients = append(built.Coefficients, catalogue.Coefficients{
+		source.Coefficients = append(source.Coefficients, catalogue.Coefficients{
 			Year: 2026, ScoreType: scoreType, Base: 120.5, Weights: map[string]float64{"turkish": 1.25, "physics": 2.5},
 		})
-		built.Distributions = append(built.Distributions, catalogue.RankTable{
+		source.Distributions = append(source.Distributions, catalogue.RankTable{
 			Year: 2026, ScoreType: scoreType,
 			Points: []catalogue.RankPoint{{Score: 500, Rank: 1000}, {Score: 400, Rank: 51_000}, {Score: 200, Rank: 900_000}},
 		})
 	}
-	return built
+	return source
 }
 
 func buildCompleteProgramme() catalogue.Programme {
