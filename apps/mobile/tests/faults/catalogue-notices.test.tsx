@@ -5,7 +5,7 @@ import { buildCatalogueDocument } from "../../dev/fixtures";
 import { buildVersion, createFailingApi, runLaunch } from "../support/catalogue-harness";
 import { NEVER_SETTLED } from "../support/catalogue-server";
 import { setConnected } from "../support/device";
-import { renderApp } from "../support/render-app";
+import { launchApp } from "../support/render-app";
 
 const CONNECT_ONCE = "Connect once to download score data";
 const OUTDATED = "Your score data is outdated. A newer version could not be downloaded.";
@@ -14,18 +14,18 @@ function pressButton(name) {
   fireEvent.press(screen.getByRole("button", { name }));
 }
 
-async function renderOutdatedApp() {
+async function launchOutdatedApp() {
   await runLaunch();
   const api = new FakeCatalogueApi(buildVersion("2026.2"));
   jest.spyOn(api, "getCatalogue").mockRejectedValueOnce(new Error("connection reset"));
-  await renderApp(api);
+  await launchApp(api);
 }
 
 describe("on the first launch", () => {
   it("shows a skeleton in the calculator during the download", async () => {
     const api = new FakeCatalogueApi();
     jest.spyOn(api, "getCatalogue").mockReturnValue(NEVER_SETTLED);
-    await renderApp(api);
+    await launchApp(api);
 
     pressButton(/^Calculator/);
 
@@ -35,7 +35,7 @@ describe("on the first launch", () => {
   it.each(["error", "bad-json"])("blocks the calculator in scenario %s", async (scenario) => {
     const api = new FakeCatalogueApi();
     api.scenario = scenario;
-    await renderApp(api);
+    await launchApp(api);
 
     pressButton(/^Calculator/);
 
@@ -43,7 +43,8 @@ describe("on the first launch", () => {
   });
 
   it("opens the calculator after a successful retry", async () => {
-    const api = await renderApp(createFailingApi());
+    const api = createFailingApi();
+    await launchApp(api);
     pressButton(/^Calculator/);
     await screen.findByRole("heading", { name: CONNECT_ONCE });
     api.scenario = "same";
@@ -56,7 +57,7 @@ describe("on the first launch", () => {
   it("says that lists are editable when offline", async () => {
     setConnected(false);
 
-    await renderApp(createFailingApi());
+    await launchApp(createFailingApi());
 
     expect(
       await screen.findByText("You are offline. You can still edit your lists."),
@@ -69,7 +70,7 @@ describe("Home", () => {
     await runLaunch();
     setConnected(false);
 
-    await renderApp(createFailingApi());
+    await launchApp(createFailingApi());
 
     expect(
       await screen.findByText("You are offline. Everything works with your saved data."),
@@ -77,14 +78,14 @@ describe("Home", () => {
   });
 
   it("shows the outdated banner and a toast when a newer version fails to download", async () => {
-    await renderOutdatedApp();
+    await launchOutdatedApp();
 
     expect(await screen.findByText(OUTDATED)).toBeOnTheScreen();
     expect(screen.getByText("Could not update. Your saved score data is kept.")).toBeOnTheScreen();
   });
 
   it("removes the outdated banner after a successful retry", async () => {
-    await renderOutdatedApp();
+    await launchOutdatedApp();
     await screen.findByText(OUTDATED);
 
     pressButton("Try again");
@@ -96,7 +97,7 @@ describe("Home", () => {
   it("labels a sample catalogue", async () => {
     const document = buildCatalogueDocument({ examConfig: { isSample: true } });
 
-    await renderApp(new FakeCatalogueApi(document));
+    await launchApp(new FakeCatalogueApi(document));
 
     expect(await screen.findByText(/^Sample data/)).toBeOnTheScreen();
   });

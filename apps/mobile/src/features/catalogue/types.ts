@@ -11,7 +11,6 @@ export type ExamConfig = Schemas["ExamConfig"];
 export type Forecast = Schemas["Forecast"];
 export type Programme = Schemas["Programme"];
 export type ProgrammeYear = Schemas["ProgrammeYear"];
-export type RankPoint = Schemas["RankPoint"];
 export type RankTable = Schemas["RankTable"];
 export type Restriction = Schemas["Restriction"];
 export type ScoreType = Schemas["ScoreType"];
