@@ -16,6 +16,9 @@ import (
 	"siram/internal/document"
 )
 
+// loadMemoryLimitBytes is a soft limit: a load collects garbage more often instead of doubling the heap.
+const loadMemoryLimitBytes = 100 << 20
+
 // ReleaseSource is the store of published releases.
 type ReleaseSource interface {
 	// FindLatestVersion returns "" when nothing is published.
@@ -64,11 +67,7 @@ func (c *documentCache) reload(ctx context.Context) error {
 	if version == "" || (current != nil && current.versionInfo.CatalogueVersion == version) {
 		return nil
 	}
-	release, err := c.source.LoadRelease(ctx, version)
-	if err != nil {
-		return err
-	}
-	loaded, err := newCachedDocument(release)
+	loaded, err := c.loadDocument(ctx, version)
 	if err != nil {
 		return err
 	}
@@ -78,6 +77,16 @@ func (c *documentCache) reload(ctx context.Context) error {
 	// Loading allocates several times the document's size, and serving allocates too little to trigger a collection.
 	debug.FreeOSMemory()
 	return nil
+}
+
+func (c *documentCache) loadDocument(ctx context.Context, version string) (*cachedDocument, error) {
+	previousLimitBytes := debug.SetMemoryLimit(loadMemoryLimitBytes)
+	defer debug.SetMemoryLimit(previousLimitBytes)
+	release, err := c.source.LoadRelease(ctx, version)
+	if err != nil {
+		return nil, err
+	}
+	return newCachedDocument(release)
 }
 
 func newCachedDocument(release *catalogue.Release) (*cachedDocument, error) {

@@ -3,6 +3,7 @@ package httpapi
 import (
 	"errors"
 	"net/http"
+	"runtime/debug"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -62,4 +63,13 @@ func TestOnlyLatestAndPreviousVersionsAreServed(t *testing.T) {
 	assert.Contains(t, sendGet(router, "/catalogue?version=2026.3", nil).Body.String(), `"catalogueVersion":"2026.3"`)
 	assert.Contains(t, sendGet(router, "/catalogue?version=2026.2", nil).Body.String(), `"catalogueVersion":"2026.2"`)
 	assert.Equal(t, http.StatusNotFound, sendGet(router, "/catalogue?version=2026.1", nil).Code)
+}
+
+func TestReloadRestoresMemoryLimit(t *testing.T) {
+	originalLimitBytes := debug.SetMemoryLimit(1 << 40)
+	defer debug.SetMemoryLimit(originalLimitBytes)
+
+	createLoadedCache(t, &fakeSource{latestVersion: "2026.1"})
+
+	assert.Equal(t, int64(1<<40), debug.SetMemoryLimit(-1)) // A negative argument only reads the limit.
 }
