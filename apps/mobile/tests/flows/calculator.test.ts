@@ -1,4 +1,4 @@
-import { render, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { FORMATTERS } from "@/i18n/formatters";
 

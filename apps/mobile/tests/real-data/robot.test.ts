@@ -33,7 +33,7 @@ describe.each(SCORE_TYPES)("%s", (scoreType) => {
   test("offers only programmes that the candidate may list", () => {
     const violations = RANKS.flatMap((rank) =>
       suggestGroups(scoreType, rank, "balanced")
-        .flatMap(({ matches }) => matches)
+        .flatMap(({ listMatches }) => listMatches())
         .filter((programme) => !isListable(programme, scoreType, rank)),
     );
 
@@ -43,7 +43,7 @@ describe.each(SCORE_TYPES)("%s", (scoreType) => {
   test("keeps every risk-free cut-off at least 25% behind the rank", () => {
     const violations = RANKS.flatMap((rank) =>
       suggestGroups(scoreType, rank, "riskfree")
-        .flatMap(({ matches }) => matches)
+        .flatMap(({ listMatches }) => listMatches())
         .filter(({ history }) => (history[0].minRank ?? 0) < rank * 1.25),
     );
 
@@ -71,7 +71,7 @@ test("leaves out the Hacettepe medicine quota for Northern Cyprus nationals", ()
   const groups = suggestGroups("SAY", 20_000, "balanced", { departments: ["Tıp"] });
 
   const names = groups
-    .flatMap(({ matches }) => matches)
+    .flatMap(({ listMatches }) => listMatches())
     .filter((programme) => getUniversity(catalogue, programme).name === "Hacettepe Üniversitesi")
     .map(({ name }) => name);
   expect(names.toSorted()).toEqual(["Tıp", "Tıp (İngilizce)"]);
@@ -80,5 +80,5 @@ test("leaves out the Hacettepe medicine quota for Northern Cyprus nationals", ()
 test("offers no law programme, filled or not, beyond rank 100,000", () => {
   const groups = suggestGroups("EA", 100_001, "balanced", { departments: ["Hukuk"] });
 
-  expect(groups.flatMap(({ matches }) => matches)).toEqual([]);
+  expect(groups.flatMap(({ listMatches }) => listMatches())).toEqual([]);
 });

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/AppText";
 
-import { type Assessment, getProbability } from "./assessment";
+import type { Assessment } from "./assessment";
 import { RiskBadge } from "./RiskBadge";
 import { useAssessmentLabels } from "./use-assessment-labels";
 
@@ -10,7 +10,7 @@ import { useAssessmentLabels } from "./use-assessment-labels";
 export function AssessmentLine({ assessment }: { assessment: Assessment }) {
   const { t } = useTranslation();
   const { formatChance, getAssessmentNote } = useAssessmentLabels();
-  const probability = getProbability(assessment);
+  const { probability } = assessment;
   const note = getAssessmentNote(assessment);
   return (
     <>

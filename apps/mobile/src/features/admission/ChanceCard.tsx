@@ -11,7 +11,7 @@ import { useRanksFormatter } from "@/features/candidate/use-ranks-formatter";
 import type { Programme } from "@/features/catalogue/types";
 import { joinDetails } from "@/lib/text";
 
-import { assessProgramme, getProbability } from "./assessment";
+import { assessProgramme } from "./assessment";
 import { ChanceSheet } from "./ChanceSheet";
 import { RiskBadge } from "./RiskBadge";
 import { useAssessmentLabels } from "./use-assessment-labels";
@@ -23,7 +23,7 @@ export function ChanceCard({ programme, ranks }: { programme: Programme; ranks: 
   const [isOverlayOpen, setIsOverlayOpen] = useState(false);
   const { scoreType } = programme;
   const assessment = assessProgramme(programme, ranks[scoreType]?.rank);
-  const probability = getProbability(assessment);
+  const { probability } = assessment;
   const isRankNeeded = assessment.status === "rankNeeded";
   const Overlay = isRankNeeded ? OfficialRanksDialog : ChanceSheet;
 

@@ -1,4 +1,4 @@
-import { assessProgramme, getProbability, isLikely } from "./assessment";
+import { assessProgramme, isLikely } from "./assessment";
 import { buildProgramme, buildProgrammeYear, SPECIAL_PROGRAMMES } from "../../../dev/fixtures";
 
 const FORECAST = { cutoffRank: 50_000, logisticScale: 1 };
@@ -49,7 +49,7 @@ test.each([
   ["no forecast", {}, undefined],
   ["an unmet requirement", { forecast: FORECAST, minRankRequirement: 100 }, undefined],
 ])("gives the probability of a programme with %s", (_title, overrides, expected) => {
-  expect(getProbability(assessProgramme(buildProgramme(overrides), 50_000))).toBe(expected);
+  expect(assessProgramme(buildProgramme(overrides), 50_000).probability).toBe(expected);
 });
 
 test.each([

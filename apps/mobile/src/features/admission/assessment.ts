@@ -12,9 +12,9 @@ const MAX_BALANCED_RATIO = 1.1;
 export const LIKELY_PROBABILITY = 0.8;
 
 export type Assessment =
-  | { status: "discontinued" | "rankNeeded" | "new"; band?: undefined }
-  | { status: "ineligible"; band?: undefined; minRankRequirement: number }
-  | { status: "unfilled"; band: "safe" }
+  | { status: "discontinued" | "rankNeeded" | "new"; band?: undefined; probability?: undefined }
+  | { status: "ineligible"; band?: undefined; probability?: undefined; minRankRequirement: number }
+  | { status: "unfilled"; band: "safe"; probability?: undefined }
   | {
       status: "ranked";
       band: RiskBand;
@@ -50,13 +50,9 @@ export function assessProgramme(
   return { status: "ranked", band: getRiskBand(riskRatio), programme, riskRatio, probability };
 }
 
-/** Undefined for a programme that has no forecast or no band by rank. */
-export function getProbability(assessment: Assessment): number | undefined {
-  return assessment.status === "ranked" ? assessment.probability : undefined;
-}
+
 
 /** Whether the chance reaches `minProbability`. Without a forecast, the safe band counts. */
-export function isLikely(assessment: Assessment, minProbability = LIKELY_PROBABILITY): boolean {
-  const probability = getProbability(assessment);
-  return probability === undefined ? assessment.band === "safe" : probability >= minProbability;
+export function isLikely({ band, probability }: Assessment, minProbability = LIKELY_PROBABILITY): boolean {
+  return probability === undefined ? band === "safe" : probability >= minProbability;
 }

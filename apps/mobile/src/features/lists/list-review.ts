@@ -101,6 +101,7 @@ export function listWarnings(entries: AssessedEntry[]): ListWarning[] {
     kind,
     positions: entries.filter(matches).map(({ position }) => position),
   })).filter(({ positions }) => positions.length > 0);
-  const hasLikelyEntry = entries.some(({ assessment }) => isLikely(assessment));
-  return hasLikelyEntry ? warnings : [{ kind: "noLikelyEntry", positions: [] }, ...warnings];
+  const hasRank = entries.some(({ rank }) => rank !== undefined);
+const hasLikelyEntry = entries.some(({ assessment }) => isLikely(assessment));
+return hasLikelyEntry || !hasRank ? warnings : [{ kind: "noLikelyEntry", positions: [] }, ...warnings];
 }

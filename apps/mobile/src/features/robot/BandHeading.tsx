@@ -26,7 +26,7 @@ interface BandHeadingProps extends ShortageNoticeProps {
 
 export function BandHeading({ catalogue, query, group, isExpanded, onToggle }: BandHeadingProps) {
   const { t } = useTranslation();
-  const { band, picks, matches } = group;
+  const { band, picks, matchCount } = group;
   const { icon, accent } = BAND_STYLES[band];
   return (
     <Column gap="xs">
@@ -37,12 +37,12 @@ export function BandHeading({ catalogue, query, group, isExpanded, onToggle }: B
             {t(`admission.band.${band}`)}
           </AppText>
         </Column>
-        {matches.length > picks.length && (
+        {matchCount > picks.length && (
           <TextButton
             label={
               isExpanded
                 ? t("robot.suggestions.collapse")
-                : t("robot.suggestions.showAll", { count: matches.length })
+                : t("robot.suggestions.showAll", { count: matchCount })
             }
             onPress={onToggle}
           />

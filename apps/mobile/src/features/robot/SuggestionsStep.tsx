@@ -42,7 +42,7 @@ export function SuggestionsStep({
   const rows = useMemo(() => {
     const expandedGroup = groups.find(({ band }) => band === expandedBand);
     return expandedGroup
-      ? [expandedGroup, ...sortProgrammes(expandedGroup.matches, DEFAULT_SORT_ORDERS.minRank)]
+      ? [expandedGroup, ...sortProgrammes(expandedGroup.listMatches(), DEFAULT_SORT_ORDERS.minRank)]
       : groups.flatMap((group) => [group, ...group.picks]);
   }, [groups, expandedBand]);
   const unselectedPicks = groups

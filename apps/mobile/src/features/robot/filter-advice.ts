@@ -16,7 +16,7 @@ const LOOSENABLE_FILTERS = [
 export function findFilterToLoosen(
   catalogue: Catalogue,
   query: RobotQuery,
-  { band, matches }: BandSuggestions,
+  { band, matchCount }: BandSuggestions,
 ) {
   return LOOSENABLE_FILTERS.find((name) => {
     if (query.filters[name].length === 0) return false;
@@ -24,6 +24,6 @@ export function findFilterToLoosen(
       ...query,
       filters: { ...query.filters, [name]: [] },
     });
-    return groups.some((group) => group.band === band && group.matches.length > matches.length);
+    return groups.some((group) => group.band === band && group.matchCount > matchCount);
   });
 }

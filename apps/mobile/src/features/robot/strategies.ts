@@ -1,4 +1,4 @@
-import { LIKELY_PROBABILITY, type RiskBand } from "@/features/admission/assessment";
+import { type Assessment, isLikely, LIKELY_PROBABILITY, type RiskBand } from "@/features/admission/assessment";
 import type { Strategy } from "@/features/lists/preference-list";
 
 interface StrategyRule {
@@ -21,7 +21,16 @@ export const STRATEGY_RULES: Record<Strategy, StrategyRule> = {
   },
   riskfree: {
     bandCounts: { risky: 0, balanced: 0, safe: 24 },
-    minSafeProbability: 0.95,
+    // At 0.95 the back-tested admission rate fell below 97% for some ranges of ranks.
+minSafeProbability: 0.97,
     allowsUnfilled: false,
   },
 };
+
+/** Whether a strategy with `rule` may suggest a programme with `assessment`. */
+export function isSuggestible(assessment: Assessment, rule: StrategyRule): boolean {
+  if (assessment.status === "unfilled") return rule.allowsUnfilled;
+  if (assessment.status !== "ranked") return false;
+  if (assessment.band === "safe") return isLikely(assessment, rule.minSafeProbability);
+  return rule.bandCounts[assessment.band] > 0;
+}

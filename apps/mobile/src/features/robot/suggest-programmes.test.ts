@@ -69,7 +69,7 @@ test("does not pad a short band with another band's programmes", () => {
 test("keeps every match of a band beside its picks", () => {
   const programmes = Array.from({ length: 30 }, () => buildRankedProgramme(100_000));
 
-  expect(suggestGroups(programmes).map(({ matches }) => matches.length)).toEqual([0, 0, 30]);
+  expect(suggestGroups(programmes).map(({ matchCount }) => matchCount)).toEqual([0, 0, 30]);
 });
 
 test("gives the same picks for the same input", () => {
@@ -147,7 +147,7 @@ test("never suggests a programme that the candidate may not list", () => {
     (programmes, options) => {
       const groups = suggestGroups(programmes, options);
 
-      for (const programme of groups.flatMap(({ picks, matches }) => [...picks, ...matches])) {
+      for (const programme of groups.flatMap(({ picks, listMatches }) => [...picks, ...listMatches()])) {
         expect(programme.scoreType).toBe("SAY");
         expect(programme.minRankRequirement ?? Infinity).toBeGreaterThanOrEqual(options.rank);
         expect([[], ["turkish_nationals"]]).toContainEqual(programme.restrictions ?? []);

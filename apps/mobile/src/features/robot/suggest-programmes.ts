@@ -1,6 +1,5 @@
 import {
   assessProgramme,
-  isLikely,
   RISK_BANDS,
   type RiskBand,
 } from "@/features/admission/assessment";
@@ -15,7 +14,7 @@ import { takeSmallest } from "@/lib/arrays";
 
 import { applyDefaultExclusions } from "./robot-filters";
 import { type RankedProgramme, spreadPicks } from "./spread-picks";
-import { STRATEGY_RULES } from "./strategies";
+import { isSuggestible, STRATEGY_RULES } from "./strategies";
 
 export interface RobotQuery {
   scoreType: ScoreType;
@@ -28,8 +27,9 @@ export interface BandSuggestions {
   band: RiskBand;
   /** The suggestions, ordered by cut-off, with unfilled programmes last. */
   picks: Programme[];
-  /** Every programme that could have been suggested in this band, in no particular order. */
-  matches: Programme[];
+  matchCount: number;
+/** Every programme that could have been suggested in this band, in no particular order. */
+listMatches: () => Programme[];
 }
 
 /** Unfilled programmes have no cut-off to order them by, so the lowest fee comes first. */
@@ -39,7 +39,8 @@ function takeCheapest(programmes: Programme[], count: number): Programme[] {
 
 /** One group for each band that the strategy draws on, riskiest first. */
 export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): BandSuggestions[] {
-  const { bandCounts, minSafeProbability, allowsUnfilled } = STRATEGY_RULES[query.strategy];
+  const rule = STRATEGY_RULES[query.strategy];
+const { bandCounts } = rule;
   const matchesFilters = createFilterPredicate(catalogue, applyDefaultExclusions(query.filters));
 
   const rankedByBand: Record<RiskBand, RankedProgramme[]> = { risky: [], balanced: [], safe: [] };
@@ -47,19 +48,19 @@ export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): Band
   for (const programme of catalogue.programmesByScoreType.get(query.scoreType) ?? []) {
     if (!matchesFilters(programme)) continue;
     const assessment = assessProgramme(programme, query.rank);
-    if (assessment.status === "unfilled") unfilledProgrammes.push(programme);
-    if (assessment.status !== "ranked") continue;
-    if (assessment.band === "safe" && !isLikely(assessment, minSafeProbability)) continue;
-    rankedByBand[assessment.band].push(assessment);
+    if (!isSuggestible(assessment, rule)) continue;
+if (assessment.status === "ranked") rankedByBand[assessment.band].push(assessment);
+else unfilledProgrammes.push(programme);
   }
 
   return RISK_BANDS.filter((band) => bandCounts[band] > 0).map((band) => {
-    const fallbacks = band === "safe" && allowsUnfilled ? unfilledProgrammes : [];
+    const fallbacks = band === "safe" ? unfilledProgrammes : [];
     const rankedPicks = spreadPicks(rankedByBand[band], bandCounts[band]);
     return {
       band,
       picks: rankedPicks.concat(takeCheapest(fallbacks, bandCounts[band] - rankedPicks.length)),
-      matches: rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
+      matchCount: rankedByBand[band].length + fallbacks.length,
+listMatches: () => rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
     };
   });
 }

@@ -14,6 +14,7 @@ import { MAX_ENTRY_COUNT, type Strategy } from "@/features/lists/preference-list
 
 import { getChosenRanks, listRankSources, type RankChoice } from "./rank-choice";
 import { DEFAULT_ROBOT_FILTERS } from "./robot-filters";
+import { isSuggestible, STRATEGY_RULES } from "./strategies";
 
 /** The calculation and score type that the robot opens with. */
 export interface RobotPreset {
@@ -46,11 +47,11 @@ export function useRobotForm(catalogue: Catalogue, preset: RobotPreset | undefin
     [scoreType, rank, strategy, filters],
   );
 
-  // The selection outlives a change of strategy or filters, but only where the rank still applies.
+  // The selection outlives a change of filters, but must always fit the rank and the strategy.
   const selection = selectedCodes
     .flatMap((code) => catalogue.programmesByCode.get(code) ?? [])
     .filter(
-      (programme) => programme.scoreType === scoreType && assessProgramme(programme, rank).band,
+      (programme) => programme.scoreType === scoreType && isSuggestible(assessProgramme(programme, rank), STRATEGY_RULES[strategy]),
     );
 
   function setSelection(programmes: Programme[]) {

@@ -1,5 +1,7 @@
 import * as v from "valibot";
 
+import { i18n } from "@/i18n";
+
 import { type Calculation, scoreTypeSchema } from "../calculation";
 
 export const STEPS = ["TYT", "AYT", "YDT", "diploma", "review"] as const;
@@ -21,6 +23,10 @@ export type AnswerText = Draft["answers"][string];
 
 export const BLANK_ANSWER: AnswerText = { correct: "", incorrect: "" };
 
+function formatGrade(grade: number): string {
+  return grade.toLocaleString(i18n.language, { maximumFractionDigits: 8 });
+}
+
 /** Blank answers, with the fields that rarely change between exams taken from `previous`. */
 export function createBlankDraft(previous: Calculation | undefined): Draft {
   return {
@@ -28,7 +34,7 @@ export function createBlankDraft(previous: Calculation | undefined): Draft {
     name: "",
     answers: {},
     scoreTypes: previous?.scoreTypes ?? ["SAY"],
-    diplomaGrade: previous ? String(previous.diplomaGrade) : "",
+    diplomaGrade: previous ? formatGrade(previous.diplomaGrade) : "",
     placedLastYear: previous?.placedLastYear ?? false,
   };
 }
