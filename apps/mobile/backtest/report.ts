@@ -5,7 +5,7 @@ import { calculateAdmissionRate, calculateBrierScore, calculateCalibrationError 
 import type { Targets } from "./targets";
 import type { ForecastTrial, Trial } from "./trials";
 
-export interface YearEvaluation {
+interface YearEvaluation {
   targetYear: number;
   maxBrierScore: number;
   forecastTrials: ForecastTrial[];

@@ -32,7 +32,7 @@ function createFormatters(language: Language) {
   };
 }
 
-export type Formatters = ReturnType<typeof createFormatters>;
+type Formatters = ReturnType<typeof createFormatters>;
 
 export const FORMATTERS = { en: createFormatters("en"), tr: createFormatters("tr") };
 

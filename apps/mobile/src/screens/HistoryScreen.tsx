@@ -8,14 +8,16 @@ import { SplitView } from "@/components/SplitView";
 import { calculationStore } from "@/features/calculator/calculation-store";
 import { HistoryList } from "@/features/calculator/history/HistoryList";
 import { TrendCard } from "@/features/calculator/history/TrendCard";
-import { ReferenceDataGate } from "@/features/catalogue/CatalogueGate";
+import { useReferenceData } from "@/features/catalogue/catalogue-store";
 import type { TabScreenProps } from "@/navigation/routes";
 
+import { MissingCatalogueScreen } from "./MissingCatalogueScreen";
 import { ResultsPane } from "./panes/ResultsPane";
 import { usePaneSelection } from "./panes/use-pane-selection";
 
 export function HistoryScreen({ navigation }: TabScreenProps<"History">) {
   const { t } = useTranslation();
+  const hasReferenceData = useReferenceData() !== null;
   const calculations = calculationStore.useRecords();
   const { selectedRecord, openRecord } = usePaneSelection(calculations, (calculationId) =>
     navigation.navigate("Results", { calculationId }),
@@ -26,19 +28,16 @@ export function HistoryScreen({ navigation }: TabScreenProps<"History">) {
   };
 
   if (calculations.length === 0) {
+    if (!hasReferenceData) return <MissingCatalogueScreen title={t("common.tabs.History")} />;
     return (
       <Screen header={<ScreenHeader title={t("common.tabs.History")} />}>
-        <ReferenceDataGate>
-          {() => (
-            <ScrollBody>
-              <EmptyState
-                title={t("calculator.history.emptyTitle")}
-                message={t("calculator.history.emptyMessage")}
-                action={{ ...createAction, icon: "calculator" }}
-              />
-            </ScrollBody>
-          )}
-        </ReferenceDataGate>
+        <ScrollBody>
+          <EmptyState
+            title={t("calculator.history.emptyTitle")}
+            message={t("calculator.history.emptyMessage")}
+            action={{ ...createAction, icon: "calculator" }}
+          />
+        </ScrollBody>
       </Screen>
     );
   }

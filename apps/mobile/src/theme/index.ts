@@ -1,4 +1,4 @@
 export * from "./color-scheme";
-export { type AccentName, type Colors, type ForegroundColor, getForegroundColor } from "./colors";
+export { type AccentName, type ForegroundColor, getForegroundColor } from "./colors";
 export * from "./tokens";
 export * from "./window-class";

@@ -2,6 +2,7 @@ import { fireEventAsync, screen } from "@testing-library/react-native";
 
 import { FakeCatalogueApi } from "../../dev/fake-catalogue-api";
 import { buildCatalogue, buildCatalogueDocument } from "../../dev/fixtures";
+import { createFailingApi } from "../support/catalogue-harness";
 import { setConnected } from "../support/device";
 import {
   enterAnswer,
@@ -23,7 +24,7 @@ import {
   RISKY_UNIVERSITY,
   SAFE_UNIVERSITY,
 } from "../support/programmes";
-import { createFailingApi, renderApp, restartApp } from "../support/render-app";
+import { renderApp, restartApp } from "../support/render-app";
 import { buildCalculation, buildList } from "../support/user-data";
 
 const { programmes, programmesByDepartment } = buildCatalogue();

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildCatalogueDocument } from "../../dev/fixtures";
+import { createFailingApi } from "../support/catalogue-harness";
 import { setConnected } from "../support/device";
 import {
   listTexts,
@@ -20,7 +21,6 @@ import {
   SAFE_UNIVERSITY,
 } from "../support/programmes";
 import {
-  createFailingApi,
   launchApp,
   renderApp,
   restartApp,

@@ -131,3 +131,12 @@ describe("a list of a risky, a balanced and a safe entry", () => {
     expect(screen.queryByText("Rename")).not.toBeOnTheScreen();
   });
 });
+
+test("the list check predicts nothing without a rank", async () => {
+  await renderEditor([SPECIAL_PROGRAMMES.rankRequirement]);
+
+  await pressButtons("List check");
+
+  expect(await screen.findByText(/because a rank is missing: 1/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Not placed|No entry is likely/)).not.toBeOnTheScreen();
+});

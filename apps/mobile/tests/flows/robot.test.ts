@@ -87,3 +87,14 @@ test("a list without ranks takes the typed rank with the suggestions", async () 
 
   expect(screen.getByText("Your rank: SAY 50,000 (typed in)")).toBeOnTheScreen();
 });
+
+test("changing to risk-free drops the selected programmes that are not risk-free", async () => {
+  await renderApp(options);
+  await openRobotSuggestions("50000", "Balanced");
+  await pressButtons("Add all (3)", "Back", "Back");
+
+  await pressControl("radio", "Risk-free");
+  await pressButtons("Next", "Next", "Next");
+
+  expect(listUniversityNames()).toEqual([SAFE_UNIVERSITY]);
+});

@@ -3,7 +3,7 @@ import { act } from "@testing-library/react-native";
 import { useLocales } from "expo-localization";
 import { BackHandler, Dimensions } from "react-native";
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const TABLET_PORTRAIT = { width: 820, height: 1180 };
 export const TABLET_LANDSCAPE = { width: 1180, height: 820 };
 

@@ -23,10 +23,6 @@ export async function listStorageKeys(prefix) {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export function createFailingApi() {
-  return Object.assign(new FakeCatalogueApi(), { scenario: "error" });
-}
-
 /** Renders the whole app and waits for Home, with or without a catalogue. */
 export async function launchApp(catalogueApi) {
   render(<App catalogueApi={catalogueApi} />);
@@ -40,7 +36,7 @@ export async function renderApp({ catalogueApi = new FakeCatalogueApi(), ...user
   await screen.findByText(/^\d{4} (data|verileri)$/);
 }
 
-export async function closeApp() {
+async function closeApp() {
   await act(async () => screen.unmount());
 }
 

@@ -50,9 +50,10 @@ export function assessProgramme(
   return { status: "ranked", band: getRiskBand(riskRatio), programme, riskRatio, probability };
 }
 
-
-
 /** Whether the chance reaches `minProbability`. Without a forecast, the safe band counts. */
-export function isLikely({ band, probability }: Assessment, minProbability = LIKELY_PROBABILITY): boolean {
+export function isLikely(
+  { band, probability }: Assessment,
+  minProbability = LIKELY_PROBABILITY,
+): boolean {
   return probability === undefined ? band === "safe" : probability >= minProbability;
 }

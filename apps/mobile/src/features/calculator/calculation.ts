@@ -1,8 +1,7 @@
 import * as v from "valibot";
 
+import { scoreTypeSchema } from "@/features/catalogue/schemas";
 import { SCORE_TYPES, type ScoreType } from "@/features/catalogue/types";
-
-export const scoreTypeSchema = v.picklist(SCORE_TYPES);
 
 export function mapScoreTypes<Value>(
   getValue: (scoreType: ScoreType) => Value,

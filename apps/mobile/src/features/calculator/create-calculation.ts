@@ -5,7 +5,7 @@ import { type Calculation, mapScoreTypes } from "./calculation";
 import { checkHalfNetRule } from "./eligibility";
 import { calculateNet, calculateScores, getScoringModel, sumNets } from "./scoring";
 
-export type CalculationInput = Pick<
+type CalculationInput = Pick<
   Calculation,
   "id" | "createdAt" | "name" | "scoreTypes" | "answers" | "diplomaGrade" | "placedLastYear"
 >;

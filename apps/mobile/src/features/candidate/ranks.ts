@@ -1,10 +1,7 @@
 import * as v from "valibot";
 
-import {
-  type Calculation,
-  listRelevantCalculations,
-  scoreTypeSchema,
-} from "@/features/calculator/calculation";
+import { type Calculation, listRelevantCalculations } from "@/features/calculator/calculation";
+import { scoreTypeSchema } from "@/features/catalogue/schemas";
 import { SCORE_TYPES, type ScoreType } from "@/features/catalogue/types";
 
 /** Above the largest number of candidates that the exam has had. */

@@ -25,7 +25,7 @@ export function findEntry(list: PreferenceList, programmeCode: string): ListEntr
   return list.entries.find((entry) => entry.programmeCode === programmeCode);
 }
 
-export function listMissingReferences(
+function listMissingReferences(
   list: PreferenceList,
   references: ProgrammeReference[],
 ): ProgrammeReference[] {

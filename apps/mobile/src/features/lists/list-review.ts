@@ -102,6 +102,8 @@ export function listWarnings(entries: AssessedEntry[]): ListWarning[] {
     positions: entries.filter(matches).map(({ position }) => position),
   })).filter(({ positions }) => positions.length > 0);
   const hasRank = entries.some(({ rank }) => rank !== undefined);
-const hasLikelyEntry = entries.some(({ assessment }) => isLikely(assessment));
-return hasLikelyEntry || !hasRank ? warnings : [{ kind: "noLikelyEntry", positions: [] }, ...warnings];
+  const hasLikelyEntry = entries.some(({ assessment }) => isLikely(assessment));
+  return hasLikelyEntry || !hasRank
+    ? warnings
+    : [{ kind: "noLikelyEntry", positions: [] }, ...warnings];
 }

@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
-import { scoreTypeSchema } from "@/features/calculator/calculation";
 import { programmeReferenceSchema } from "@/features/candidate/programme-reference";
 import { candidateRanksSchema } from "@/features/candidate/ranks";
+import { scoreTypeSchema } from "@/features/catalogue/schemas";
 import { collapseWhitespace } from "@/lib/text";
 
 export const MAX_ENTRY_COUNT = 24;

@@ -1,4 +1,9 @@
-import { type Assessment, isLikely, LIKELY_PROBABILITY, type RiskBand } from "@/features/admission/assessment";
+import {
+  type Assessment,
+  isLikely,
+  LIKELY_PROBABILITY,
+  type RiskBand,
+} from "@/features/admission/assessment";
 import type { Strategy } from "@/features/lists/preference-list";
 
 interface StrategyRule {
@@ -22,7 +27,7 @@ export const STRATEGY_RULES: Record<Strategy, StrategyRule> = {
   riskfree: {
     bandCounts: { risky: 0, balanced: 0, safe: 24 },
     // At 0.95 the back-tested admission rate fell below 97% for some ranges of ranks.
-minSafeProbability: 0.97,
+    minSafeProbability: 0.97,
     allowsUnfilled: false,
   },
 };

@@ -147,7 +147,10 @@ test("never suggests a programme that the candidate may not list", () => {
     (programmes, options) => {
       const groups = suggestGroups(programmes, options);
 
-      for (const programme of groups.flatMap(({ picks, listMatches }) => [...picks, ...listMatches()])) {
+      for (const programme of groups.flatMap(({ picks, listMatches }) => [
+        ...picks,
+        ...listMatches(),
+      ])) {
         expect(programme.scoreType).toBe("SAY");
         expect(programme.minRankRequirement ?? Infinity).toBeGreaterThanOrEqual(options.rank);
         expect([[], ["turkish_nationals"]]).toContainEqual(programme.restrictions ?? []);

@@ -1,8 +1,4 @@
-import {
-  assessProgramme,
-  RISK_BANDS,
-  type RiskBand,
-} from "@/features/admission/assessment";
+import { assessProgramme, RISK_BANDS, type RiskBand } from "@/features/admission/assessment";
 import type { Catalogue } from "@/features/catalogue/catalogue";
 import { type Programme, type ScoreType, TUITIONS } from "@/features/catalogue/types";
 import {
@@ -28,8 +24,8 @@ export interface BandSuggestions {
   /** The suggestions, ordered by cut-off, with unfilled programmes last. */
   picks: Programme[];
   matchCount: number;
-/** Every programme that could have been suggested in this band, in no particular order. */
-listMatches: () => Programme[];
+  /** Every programme that could have been suggested in this band, in no particular order. */
+  listMatches: () => Programme[];
 }
 
 /** Unfilled programmes have no cut-off to order them by, so the lowest fee comes first. */
@@ -40,7 +36,7 @@ function takeCheapest(programmes: Programme[], count: number): Programme[] {
 /** One group for each band that the strategy draws on, riskiest first. */
 export function suggestProgrammes(catalogue: Catalogue, query: RobotQuery): BandSuggestions[] {
   const rule = STRATEGY_RULES[query.strategy];
-const { bandCounts } = rule;
+  const { bandCounts } = rule;
   const matchesFilters = createFilterPredicate(catalogue, applyDefaultExclusions(query.filters));
 
   const rankedByBand: Record<RiskBand, RankedProgramme[]> = { risky: [], balanced: [], safe: [] };
@@ -49,8 +45,8 @@ const { bandCounts } = rule;
     if (!matchesFilters(programme)) continue;
     const assessment = assessProgramme(programme, query.rank);
     if (!isSuggestible(assessment, rule)) continue;
-if (assessment.status === "ranked") rankedByBand[assessment.band].push(assessment);
-else unfilledProgrammes.push(programme);
+    if (assessment.status === "ranked") rankedByBand[assessment.band].push(assessment);
+    else unfilledProgrammes.push(programme);
   }
 
   return RISK_BANDS.filter((band) => bandCounts[band] > 0).map((band) => {
@@ -60,7 +56,7 @@ else unfilledProgrammes.push(programme);
       band,
       picks: rankedPicks.concat(takeCheapest(fallbacks, bandCounts[band] - rankedPicks.length)),
       matchCount: rankedByBand[band].length + fallbacks.length,
-listMatches: () => rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
+      listMatches: () => rankedByBand[band].map(({ programme }) => programme).concat(fallbacks),
     };
   });
 }

@@ -51,7 +51,9 @@ export function useRobotForm(catalogue: Catalogue, preset: RobotPreset | undefin
   const selection = selectedCodes
     .flatMap((code) => catalogue.programmesByCode.get(code) ?? [])
     .filter(
-      (programme) => programme.scoreType === scoreType && isSuggestible(assessProgramme(programme, rank), STRATEGY_RULES[strategy]),
+      (programme) =>
+        programme.scoreType === scoreType &&
+        isSuggestible(assessProgramme(programme, rank), STRATEGY_RULES[strategy]),
     );
 
   function setSelection(programmes: Programme[]) {

@@ -1,8 +1,9 @@
 import * as v from "valibot";
 
+import { scoreTypeSchema } from "@/features/catalogue/schemas";
 import { i18n } from "@/i18n";
 
-import { type Calculation, scoreTypeSchema } from "../calculation";
+import { type Calculation } from "../calculation";
 
 export const STEPS = ["TYT", "AYT", "YDT", "diploma", "review"] as const;
 

@@ -33,7 +33,7 @@ const pointerSchema = v.pipe(
 );
 
 export type Section = v.InferOutput<typeof sectionSchema>;
-export type CachePointer = Omit<v.InferOutput<typeof pointerSchema>, "formatVersion">;
+type CachePointer = Omit<v.InferOutput<typeof pointerSchema>, "formatVersion">;
 
 function getChunkKey(sectionName: string, chunkIndex: number): string {
   return `${KEY_PREFIX}${sectionName}:${chunkIndex}`;

@@ -23,7 +23,7 @@ export interface ProgrammeFilters {
   worstRank: number | null;
 }
 
-export type FilterName = keyof ProgrammeFilters;
+type FilterName = keyof ProgrammeFilters;
 
 export const NO_FILTERS: ProgrammeFilters = {
   departments: [],
