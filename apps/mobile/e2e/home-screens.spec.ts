@@ -85,3 +85,11 @@ test("storage that cannot be read @state", async ({ app, page }) => {
   await app.expectText(app.t("common.storage.readFailedTitle"));
   await app.captureScreen("startup-failure");
 });
+
+test("a screen that crashes @state", async ({ app, page }) => {
+  await app.openAndSync();
+  await page.evaluate(() => delete Intl.Collator);
+  await app.tapButton("home.tile.city.title");
+  await app.expectText(app.t("common.crash.title"));
+  await app.captureScreen("crash");
+});

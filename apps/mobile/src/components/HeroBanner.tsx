@@ -33,7 +33,7 @@ interface HeroBannerProps {
 export function HeroBanner({ caption, footnote, variant = "figure", children }: HeroBannerProps) {
   const colors = useColors();
   const styles = useStyles();
-  const artScale = useWindowClass().isCompact ? 0.5 : 1;
+  const artScale = useWindowClass().isCompact ? 0.4 : 1;
   const isFigure = variant === "figure";
   return (
     <View style={styles.banner}>

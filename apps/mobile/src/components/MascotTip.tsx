@@ -8,10 +8,10 @@ import { StepsMascot } from "./StepsMascot";
 
 /** Advice from the mascot, centred in the room that a short screen leaves. */
 export function MascotTip({ title, text }: { title: string; text: string }) {
-  const { isTablet } = useWindowClass();
+  const { isTablet, hasRail } = useWindowClass();
   return (
     <Column gap="xs" style={styles.tip}>
-      <StepsMascot mood="cheerful" size={isTablet ? 152 : 80} />
+      <StepsMascot mood="cheerful" size={isTablet && !hasRail ? 152 : 80} />
       <AppText variant="strong" align="center" style={styles.title}>
         {title}
       </AppText>

@@ -2,6 +2,8 @@ import type { ReactNode } from "react";
 import { Modal } from "react-native";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
+import { PaneFractionContext } from "@/theme";
+
 import { Screen } from "./Screen";
 import { ScreenHeader } from "./ScreenHeader";
 import { ToastHost } from "./ToastHost";
@@ -24,10 +26,12 @@ export function PageModal({ title, onClose, footer, children }: PageModalProps) 
       onRequestClose={onClose}
     >
       <SafeAreaProvider>
-        <Screen header={<ScreenHeader title={title} onBack={onClose} />} footer={footer}>
-          {children}
-        </Screen>
-        <ToastHost />
+        <PaneFractionContext value={1}>
+          <Screen header={<ScreenHeader title={title} onBack={onClose} />} footer={footer}>
+            {children}
+          </Screen>
+          <ToastHost />
+        </PaneFractionContext>
       </SafeAreaProvider>
     </Modal>
   );

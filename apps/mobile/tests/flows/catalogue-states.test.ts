@@ -20,12 +20,7 @@ import {
   SAFE_PROGRAMME,
   SAFE_UNIVERSITY,
 } from "../support/programmes";
-import {
-  launchApp,
-  renderApp,
-  restartApp,
-  seedUserData,
-} from "../support/render-app";
+import { launchApp, renderApp, restartApp, seedUserData } from "../support/render-app";
 import { buildList } from "../support/user-data";
 
 describe("a first launch offline", () => {
