@@ -9,11 +9,11 @@ import { LabelRow } from "@/components/LabelRow";
 import { Sheet } from "@/components/Sheet";
 import { showToast } from "@/lib/toast";
 
+import { formatEntryCount } from "./format-entry-count";
 import { addToList } from "./list-commands";
 import { getAdditionError, setListRanks } from "./list-edits";
 import { type ListContent, listStore, updateList } from "./list-store";
 import { NewListDialog } from "./NewListDialog";
-import { MAX_ENTRY_COUNT } from "./preference-list";
 
 interface AddToListSheetProps {
   /** An existing list takes its entries and ranks; a new list takes all of it. */
@@ -71,10 +71,7 @@ export function AddToListSheet({ content, onAdded, onClose }: AddToListSheetProp
               icon="list"
               accent={error ? "grey" : "green"}
               title={list.name}
-              description={t("lists.entryCount", {
-                entryCount: list.entries.length,
-                maxCount: MAX_ENTRY_COUNT,
-              })}
+              description={formatEntryCount(list)}
             >
               {error ? (
                 <Badge label={t(`lists.add.${error}`)} />

@@ -1,5 +1,3 @@
-import { useTranslation } from "react-i18next";
-
 import { PressableCard } from "@/components/Card";
 import { Icon } from "@/components/Icon";
 import { LabelRow } from "@/components/LabelRow";
@@ -8,8 +6,9 @@ import { ScoreTypeBadge } from "@/features/catalogue/ScoreTypeBadge";
 import { useFormatters } from "@/i18n/formatters";
 import { joinDetails } from "@/lib/text";
 
+import { formatEntryCount } from "./format-entry-count";
 import { countBands } from "./list-review";
-import { MAX_ENTRY_COUNT, type PreferenceList } from "./preference-list";
+import type { PreferenceList } from "./preference-list";
 import { useAssessedEntries } from "./use-assessed-entries";
 
 interface ListCardProps {
@@ -19,13 +18,9 @@ interface ListCardProps {
 }
 
 export function ListCard({ list, isSelected, onPress }: ListCardProps) {
-  const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
   const bandCounts = countBands(useAssessedEntries(list) ?? []);
-  const entryCount = t("lists.entryCount", {
-    entryCount: list.entries.length,
-    maxCount: MAX_ENTRY_COUNT,
-  });
+  const entryCount = formatEntryCount(list);
   return (
     <PressableCard isSelected={isSelected} onPress={onPress}>
       <LabelRow

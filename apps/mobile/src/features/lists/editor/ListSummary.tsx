@@ -11,9 +11,10 @@ import { BandMix } from "@/features/admission/BandMix";
 import { useRanksFormatter } from "@/features/candidate/use-ranks-formatter";
 import { listScoreTypes } from "@/features/explore/score-types";
 
+import { formatEntryCount } from "../format-entry-count";
 import { countBands, listWarnings, simulatePlacements } from "../list-review";
 import { useListRanks } from "../list-store";
-import { MAX_ENTRY_COUNT, type PreferenceList } from "../preference-list";
+import type { PreferenceList } from "../preference-list";
 import { useAssessedEntries } from "../use-assessed-entries";
 import { ListCheck } from "./ListCheck";
 
@@ -23,10 +24,7 @@ export function ListSummary({ list }: { list: PreferenceList }) {
   const ranks = useListRanks(list);
   const entries = useAssessedEntries(list);
   const [isCheckOpen, setIsCheckOpen] = useState(false);
-  const title = t("lists.entryCount", {
-    entryCount: list.entries.length,
-    maxCount: MAX_ENTRY_COUNT,
-  });
+  const title = formatEntryCount(list);
   if (!entries) return <Card title={title} description={t("lists.check.needsCatalogue")} />;
 
   const scoreTypes = listScoreTypes(entries.flatMap(({ programme }) => programme ?? []));
