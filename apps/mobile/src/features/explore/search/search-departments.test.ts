@@ -42,6 +42,7 @@ test.each([
   ["a previous programme code", "101180005", "Matematik (Rusça)"],
   ["a university first", "odtü makine", "Makine Mühendisliği · Orta Doğu Teknik Üniversitesi"],
   ["a city last", "hukuk ankara", "Hukuk · Ankara"],
+  ["a city with a suffix", "Ankara'da hukuk", "Hukuk · Ankara"],
   ["a university named after its city", "ankara üni hukuk", "Hukuk · Ankara Üniversitesi"],
   ["a language", "ingilizce tıp", "Tıp · İngilizce"],
   ["a language within a name", "ingilizce öğretmenliği", "İngilizce Öğretmenliği"],

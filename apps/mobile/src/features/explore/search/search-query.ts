@@ -2,7 +2,7 @@ import type { Programme } from "@/features/catalogue/types";
 
 /** Words typed around a name: "hukuk fakültesi", "tıp taban puanları", "İzmir'de". */
 const STOP_WORD_PATTERN =
-  /^(ve$|and$|of$|in$|[dt][ae](ki)?$|fak|facult|bolum|depart|tab|pua|siralam|kontenj)/;
+  /^(ve$|and$|of$|[dt][ae](ki)?$|fak|facult|bolum|depart|tab|pua|siralam|kontenj)/;
 
 /** A variant of a department, named as in programme names: "Tıp (İngilizce) (Burslu)". */
 export interface Qualifier {
