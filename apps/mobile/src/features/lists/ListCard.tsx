@@ -8,7 +8,7 @@ import { joinDetails } from "@/lib/text";
 
 import { formatEntryCount } from "./format-entry-count";
 import { countBands } from "./list-review";
-import type { PreferenceList } from "./preference-list";
+import { MAX_ENTRY_COUNT, type PreferenceList } from "./preference-list";
 import { useAssessedEntries } from "./use-assessed-entries";
 
 interface ListCardProps {
