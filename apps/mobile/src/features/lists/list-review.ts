@@ -51,6 +51,11 @@ export function findOrderWarning(
   return riskyPositions.length > 0 ? { safePosition, riskyPositions } : null;
 }
 
+/** Without any rank, nothing can be said about placement. */
+export function hasAnyRank(entries: AssessedEntry[]): boolean {
+  return entries.some(({ rank }) => rank !== undefined);
+}
+
 function wasAdmitted({ programme, rank, assessment }: AssessedEntry, year: number): boolean {
   if (!programme || rank === undefined || assessment.status === "ineligible") return false;
   const result = findHistoryYear(programme, year);
@@ -101,9 +106,8 @@ export function listWarnings(entries: AssessedEntry[]): ListWarning[] {
     kind,
     positions: entries.filter(matches).map(({ position }) => position),
   })).filter(({ positions }) => positions.length > 0);
-  const hasRank = entries.some(({ rank }) => rank !== undefined);
   const hasLikelyEntry = entries.some(({ assessment }) => isLikely(assessment));
-  return hasLikelyEntry || !hasRank
+  return hasLikelyEntry || !hasAnyRank(entries)
     ? warnings
     : [{ kind: "noLikelyEntry", positions: [] }, ...warnings];
 }

@@ -26,7 +26,7 @@ export const STRATEGY_RULES: Record<Strategy, StrategyRule> = {
   },
   riskfree: {
     bandCounts: { risky: 0, balanced: 0, safe: 24 },
-    // At 0.95 the back-tested admission rate fell below 97% for some ranges of ranks.
+    // At 0.95 the back-tested admission rate is below 97% for some ranges of ranks.
     minSafeProbability: 0.97,
     allowsUnfilled: false,
   },

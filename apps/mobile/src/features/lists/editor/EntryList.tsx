@@ -18,7 +18,8 @@ interface EntryListProps {
 }
 
 export function EntryList({ list, onOpenProgramme }: EntryListProps) {
-  const entries: DisplayedEntry[] = useAssessedEntries(list) ?? list.entries;
+  const assessedEntries = useAssessedEntries(list);
+  const entries: DisplayedEntry[] = assessedEntries ?? list.entries;
   const [selectedCode, setSelectedCode] = useState<string>();
   const selectedEntry = entries.find(({ programmeCode }) => programmeCode === selectedCode);
   return (
@@ -31,8 +32,8 @@ export function EntryList({ list, onOpenProgramme }: EntryListProps) {
         }
         header={
           <Column gap="sm">
-            <ListSummary list={list} />
-            <ListNotices list={list} />
+            <ListSummary list={list} entries={assessedEntries} />
+            <ListNotices list={list} entries={assessedEntries ?? []} />
           </Column>
         }
         renderItem={(entry, dragHandle) => (

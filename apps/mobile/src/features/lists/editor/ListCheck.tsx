@@ -7,7 +7,13 @@ import { Column, Row } from "@/components/Stack";
 import { BandMix } from "@/features/admission/BandMix";
 
 import { EntryLabel } from "../EntryLabel";
-import { countBands, findOrderWarning, listWarnings, simulatePlacements } from "../list-review";
+import {
+  countBands,
+  findOrderWarning,
+  hasAnyRank,
+  listWarnings,
+  simulatePlacements,
+} from "../list-review";
 import type { PreferenceList } from "../preference-list";
 import { useAssessedEntries } from "../use-assessed-entries";
 import { OrderWarning } from "./OrderWarning";
@@ -17,7 +23,6 @@ export function ListCheck({ list }: { list: PreferenceList }) {
   const entries = useAssessedEntries(list);
   if (!entries) return <Notice message={t("lists.check.needsCatalogue")} />;
 
-  const hasRank = entries.some(({ rank }) => rank !== undefined);
   const warnings = listWarnings(entries);
   return (
     <>
@@ -32,7 +37,7 @@ export function ListCheck({ list }: { list: PreferenceList }) {
           message={t(`lists.check.warning.${kind}`, { positions: positions.join(", ") })}
         />
       ))}
-      {hasRank && (
+      {hasAnyRank(entries) && (
         <Card title={t("lists.check.pastYears")} description={t("lists.check.pastYearsHint")}>
           {simulatePlacements(entries).map(({ year, entry }) => (
             <Row key={year} gap="md" accessible>

@@ -7,15 +7,14 @@ import { listRankedScoreTypes } from "@/features/candidate/ranks";
 import { SampleNotice } from "@/features/catalogue/CatalogueNotices";
 
 import { setListRanks } from "../list-edits";
+import type { AssessedEntry } from "../list-review";
 import { updateList, useListRanks } from "../list-store";
 import type { PreferenceList } from "../preference-list";
-import { useAssessedEntries } from "../use-assessed-entries";
 import { ListRanksDialog } from "./ListRanksDialog";
 import { OrderWarning } from "./OrderWarning";
 
-export function ListNotices({ list }: { list: PreferenceList }) {
+export function ListNotices({ list, entries }: { list: PreferenceList; entries: AssessedEntry[] }) {
   const { t } = useTranslation();
-  const entries = useAssessedEntries(list) ?? [];
   const [isEditingRanks, setIsEditingRanks] = useState(false);
   return (
     <>

@@ -12,17 +12,21 @@ import { useRanksFormatter } from "@/features/candidate/use-ranks-formatter";
 import { listScoreTypes } from "@/features/explore/score-types";
 
 import { formatEntryCount } from "../format-entry-count";
-import { countBands, listWarnings, simulatePlacements } from "../list-review";
+import { type AssessedEntry, countBands, listWarnings, simulatePlacements } from "../list-review";
 import { useListRanks } from "../list-store";
 import type { PreferenceList } from "../preference-list";
-import { useAssessedEntries } from "../use-assessed-entries";
 import { ListCheck } from "./ListCheck";
 
-export function ListSummary({ list }: { list: PreferenceList }) {
+interface ListSummaryProps {
+  list: PreferenceList;
+  /** Null while there is no catalogue. */
+  entries: AssessedEntry[] | null;
+}
+
+export function ListSummary({ list, entries }: ListSummaryProps) {
   const { t } = useTranslation();
   const formatRanks = useRanksFormatter();
   const ranks = useListRanks(list);
-  const entries = useAssessedEntries(list);
   const [isCheckOpen, setIsCheckOpen] = useState(false);
   const title = formatEntryCount(list);
   if (!entries) return <Card title={title} description={t("lists.check.needsCatalogue")} />;
