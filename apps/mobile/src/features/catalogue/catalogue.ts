@@ -1,3 +1,5 @@
+import { appendToGroup } from "@/lib/arrays";
+
 import { mapBatches } from "./batches";
 import type {
   CatalogueDocument,
@@ -27,12 +29,6 @@ export interface Catalogue extends ReferenceData {
   universitiesByCode: ReadonlyMap<string, University>;
   departmentsByName: ReadonlyMap<string, Department>;
   conditionTextsByCode: ReadonlyMap<string, string>;
-}
-
-function appendToGroup<Key>(groups: Map<Key, Programme[]>, key: Key, programme: Programme): void {
-  const group = groups.get(key);
-  if (group) group.push(programme);
-  else groups.set(key, [programme]);
 }
 
 /** `catalogue` grows with each `addProgramme`, so a caller can spread indexing over many tasks. */

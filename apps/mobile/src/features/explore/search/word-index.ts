@@ -1,6 +1,6 @@
 import { distance } from "fastest-levenshtein";
 
-import { groupBy } from "@/lib/arrays";
+import { appendToGroup, groupBy } from "@/lib/arrays";
 import { normalizeSearchText } from "@/lib/turkish-text";
 
 /** Shorter tokens are one edit away from too many words. */
@@ -25,15 +25,11 @@ export function buildWordIndex<Item>(
   items: readonly Item[],
   getWords: (item: Item) => string[],
 ): WordIndex<Item> {
-  const postingsByWord = new Map<string, Posting<Item>>();
+  const itemsByWord = new Map<string, Item[]>();
   for (const item of items) {
-    for (const word of getWords(item)) {
-      const posting = postingsByWord.get(word);
-      if (posting) posting.items.push(item);
-      else postingsByWord.set(word, { word, items: [item] });
-    }
+    for (const word of getWords(item)) appendToGroup(itemsByWord, word, item);
   }
-  const postings = [...postingsByWord.values()];
+  const postings = [...itemsByWord].map(([word, wordItems]) => ({ word, items: wordItems }));
   return {
     postingsByFirstLetter: groupBy(postings, ({ word }) => word.charAt(0)),
     postingsByLastLetter: groupBy(postings, ({ word }) => word.slice(-1)),
